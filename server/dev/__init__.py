@@ -1,0 +1,1 @@
+"""Development stand-ins and tools. Production code imports nothing from here."""

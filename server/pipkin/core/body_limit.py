@@ -1,0 +1,24 @@
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+MAX_BODY_BYTES = 64 * 1024
+
+
+class BodyLimitMiddleware:
+    """Answers 413 as an `ErrorResponse`; FastAPI's `max_body_size` answers in plain text."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        byte_count = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal byte_count
+            message = await receive()
+            byte_count += len(message.get("body", b""))
+            if byte_count > MAX_BODY_BYTES:
+                raise HTTPException(413, f"The request body exceeds {MAX_BODY_BYTES} bytes.")
+            return message
+
+        await self.app(scope, receive_within_limit, send)

@@ -1,0 +1,1 @@
+"""Routes that combine several features, in one subpackage per resource."""

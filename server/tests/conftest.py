@@ -1,0 +1,115 @@
+"""Fixtures for API tests, which run on a real PostgreSQL database with real commits."""
+
+from itertools import count
+from uuid import uuid4
+
+import httpx
+import pytest
+from sqlalchemy import text, update
+
+from dev.app import create_dev_settings
+from dev.controls import MarketControls
+from dev.database import drop_database, get_database_url, prepare_database
+from dev.price_feeds import PausableFeed
+from pipkin.accounts.models import Profile
+from pipkin.app import create_app
+from pipkin.auth.service import create_user_session
+from pipkin.core.database import Base
+from pipkin.market.models import Pair
+from pipkin.profiles.account.service import create_account
+from tests.support.api_user import ApiUser
+from tests.support.stand_ins import ConstantFeed, FrozenClock, RecordingMailer
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    url = get_database_url(f"pipkin_test_{uuid4().hex}")
+    await prepare_database(url)
+    yield url
+    await drop_database(url)
+
+
+@pytest.fixture
+def clock():
+    return FrozenClock()
+
+
+@pytest.fixture
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture
+def price_feed():
+    return PausableFeed(ConstantFeed())
+
+
+@pytest.fixture
+async def app(database_url, clock, mailer, price_feed):
+    """The application on an emptied database. Its scheduler and event listener are not running."""
+    app = create_app(create_dev_settings(database_url), clock, mailer, price_feed)
+    async with app.state.session_factory.begin() as session:
+        for table in reversed(Base.metadata.sorted_tables):
+            if table is not Pair.__table__:
+                await session.execute(table.delete())
+        await session.execute(update(Pair).values(active=True))
+    await app.state.minute_job.run_steps()
+    yield app
+    await session.bind.dispose()
+
+
+@pytest.fixture
+def session_factory(app):
+    return app.state.session_factory
+
+
+@pytest.fixture
+def market(app, clock, session_factory):
+    return MarketControls(clock, session_factory, app.state.minute_job)
+
+
+@pytest.fixture
+def execute_sql(session_factory):
+    """Run and commit one statement, as an operator would, and return its rows."""
+
+    async def execute_statement(statement, **parameters):
+        async with session_factory.begin() as session:
+            result = await session.execute(text(statement), parameters)
+            return result.all() if result.returns_rows else []
+
+    return execute_statement
+
+
+@pytest.fixture
+async def client(app):
+    """A client that is not signed in."""
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://localhost") as client:
+        yield client
+
+
+@pytest.fixture
+def create_user(app, clock, session_factory):
+    """Create a signed-in user. Keyword arguments set columns of the profile."""
+    user_numbers = count(1)
+
+    async def create_signed_in_user(nickname=None, **profile_values):
+        user_number = next(user_numbers)
+        async with session_factory.begin() as session:
+            login = await create_user_session(
+                session, email=f"user{user_number}@example.com", now=clock.time
+            )
+            nickname = nickname or f"user{user_number}"
+            await create_account(session, user_id=login.user_id, nickname=nickname, now=clock.time)
+            if profile_values:
+                await session.execute(
+                    update(Profile).where(Profile.id == login.user_id).values(profile_values)
+                )
+        return ApiUser(app, user_id=str(login.user_id), token=login.token)
+
+    return create_signed_in_user
+
+
+@pytest.fixture
+async def user(create_user):
+    return await create_user()
