@@ -1,6 +1,9 @@
 """Fixtures for API tests, which run on a real PostgreSQL database with real commits."""
 
+import asyncio
+from contextlib import AsyncExitStack
 from itertools import count
+from types import SimpleNamespace
 from uuid import uuid4
 
 import httpx
@@ -12,13 +15,15 @@ from dev.controls import MarketControls
 from dev.database import drop_database, get_database_url, prepare_database
 from dev.price_feeds import PausableFeed
 from pipkin.accounts.models import Profile
-from pipkin.app import create_app
+from pipkin.app import create_app, create_server
 from pipkin.auth.service import create_user_session
 from pipkin.core.database import Base
 from pipkin.market.models import Pair
 from pipkin.profiles.account.service import create_account
 from tests.support.api_user import ApiUser
+from tests.support.sockets import connect_to_port
 from tests.support.stand_ins import ConstantFeed, FrozenClock, RecordingMailer
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture(scope="session")
@@ -113,3 +118,31 @@ def create_user(app, clock, session_factory):
 @pytest.fixture
 async def user(create_user):
     return await create_user()
+
+
+@pytest.fixture
+async def live_server(app):
+    """`app` served on an ephemeral loopback `port`, with its event listener running."""
+    server = create_server(app, host="127.0.0.1", port=0)
+    server_task = asyncio.create_task(server.serve())
+    await wait_until(lambda: server.started and app.state.hub.is_listening.is_set())
+    # Tests run the job through `market`, never by the system clock.
+    app.state.minute_job.scheduler.pause()
+    _, port = server.servers[0].sockets[0].getsockname()
+    yield SimpleNamespace(port=port)
+    server.should_exit = True
+    await server_task
+
+
+@pytest.fixture
+async def connect_socket(live_server):
+    """Open an `EventSocket` to `live_server`, authenticated as `user` if one is given."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def open_socket(user=None):
+            socket = await exit_stack.enter_async_context(connect_to_port(live_server.port))
+            if user is not None:
+                await socket.authenticate_user(user)
+            return socket
+
+        yield open_socket
