@@ -1,0 +1,75 @@
+"""Queries for the `user_id` and `amount_jpy` by which each ranking sorts."""
+
+from datetime import datetime
+
+from sqlalchemy import BigInteger, Subquery, Text, func, literal, select
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pipkin.accounts.models import Profile
+from pipkin.core.clock import get_week_start
+from pipkin.market.service import list_latest_ticks
+from pipkin.trading.models import IS_OPEN, Prediction, PredictionStatus
+from pipkin.trading.rules import calculate_pnl, calculate_price_gain
+
+# Open predictions that agree in these columns have the same unrealized P/L.
+POSITION_COLUMNS = (
+    Prediction.pair_code,
+    Prediction.direction,
+    Prediction.lots,
+    Prediction.entry_price,
+)
+POSITION_KEY = func.concat_ws(" ", *POSITION_COLUMNS, type_=Text)
+
+
+def select_weekly_pnl(now: datetime) -> Subquery:
+    """Users with no settled prediction in the week of `now` have no row."""
+    return (
+        select(
+            Prediction.user_id, func.sum(Prediction.pnl_jpy).cast(BigInteger).label("amount_jpy")
+        )
+        .where(Prediction.status == PredictionStatus.SETTLED)
+        .where(Prediction.exit_at >= get_week_start(now))
+        .group_by(Prediction.user_id)
+        .subquery()
+    )
+
+
+async def select_total_assets(session: AsyncSession) -> Subquery:
+    pnl_by_position = literal(await _calculate_pnl_by_position(session), JSONB)
+    pnl_jpy = pnl_by_position[POSITION_KEY].astext.cast(BigInteger)
+    unrealized = (
+        select(Prediction.user_id, func.sum(pnl_jpy).cast(BigInteger).label("pnl_jpy"))
+        .where(IS_OPEN)
+        .group_by(Prediction.user_id)
+        .subquery()
+    )
+    total_assets_jpy = Profile.cash_jpy + func.coalesce(unrealized.c.pnl_jpy, 0)
+    return (
+        select(Profile.id.label("user_id"), total_assets_jpy.label("amount_jpy"))
+        .outerjoin(unrealized, unrealized.c.user_id == Profile.id)
+        .subquery()
+    )
+
+
+async def _calculate_pnl_by_position(session: AsyncSession) -> dict[str, int]:
+    """Return the unrealized P/L of each distinct open position, by `POSITION_KEY`.
+
+    An hour of ticks allows about 3,000 positions, however many predictions are open, so the rule
+    runs in Python and has no copy in SQL. A position opened after this query has no key and
+    counts as 0, which is its P/L until the next tick.
+    """
+    ticks = {pair.code: tick for pair, tick in await list_latest_ticks(session)}
+    positions = await session.execute(
+        select(POSITION_KEY, *POSITION_COLUMNS).where(IS_OPEN).distinct()
+    )
+    pnl_by_position = {}
+    for position_key, pair_code, direction, lots, entry_price in positions:
+        tick = ticks[pair_code]
+        price_gain = calculate_price_gain(
+            direction=direction, entry_price=entry_price, exit_price=tick.price
+        )
+        pnl_by_position[position_key] = calculate_pnl(
+            price_gain=price_gain, lots=lots, jpy_conversion_rate=tick.jpy_conversion_rate
+        )
+    return pnl_by_position
