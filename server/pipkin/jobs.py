@@ -1,4 +1,4 @@
-"""The work of each minute: generate ticks, settle, refresh snapshots and delete expired rows."""
+"""The work of each minute: generate ticks, settle, refresh snapshots, notify and clean up."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -15,11 +15,21 @@ from pipkin.core.rate_limits import delete_expired_hits
 from pipkin.market.price_feed import PriceFeed
 from pipkin.market.rules import HISTORY_DURATION
 from pipkin.market.ticks import generate_ticks, get_latest_tick_time
+from pipkin.news.articles import load_shipped_articles
+from pipkin.news.economic_events import get_event_multipliers_by_minute, send_event_notifications
 from pipkin.notifications.service import delete_expired_notifications
+from pipkin.school.service import load_shipped_lessons
 from pipkin.trading.sentiment import refresh_sentiments
 from pipkin.trading.settlement import settle_due_predictions
 
 ADVISORY_LOCK_KEY = 1
+
+
+async def load_shipped_content(session_factory: SessionFactory, *, now: datetime) -> None:
+    """Insert the lessons and guides that this database has never had. Safe to run concurrently."""
+    async with session_factory.begin() as session:
+        await load_shipped_lessons(session)
+        await load_shipped_articles(session, now=now)
 
 
 class MinuteJob:
@@ -32,6 +42,8 @@ class MinuteJob:
         self._clock = clock
         self._price_feed = price_feed
         self.scheduler = AsyncIOScheduler(timezone=UTC)
+        # A job without a trigger runs once, when the scheduler starts.
+        self.scheduler.add_job(self._load_shipped_content, misfire_grace_time=None)
 
     def schedule_runs(self) -> None:
         """Run at the start of each of the clock's minutes, replacing any earlier schedule."""
@@ -70,7 +82,11 @@ class MinuteJob:
         await settle_due_predictions(self._session_factory, now=now)
         async with self._session_factory.begin() as session:
             await refresh_sentiments(session)
+        await send_event_notifications(self._session_factory, now=now)
         await self._delete_expired_rows(now)
+
+    async def _load_shipped_content(self) -> None:
+        await load_shipped_content(self._session_factory, now=self._clock.get_time())
 
     async def _generate_ticks(self, now: datetime, ticks_since: datetime | None) -> None:
         async with self._session_factory.begin() as session:
@@ -81,7 +97,9 @@ class MinuteJob:
                 session,
                 price_feed=self._price_feed,
                 minutes=list_minutes(start, now),
-                event_multipliers_by_minute={},
+                event_multipliers_by_minute=await get_event_multipliers_by_minute(
+                    session, start=start, end=now
+                ),
             )
 
     async def _delete_expired_rows(self, now: datetime) -> None:
