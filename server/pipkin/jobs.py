@@ -18,6 +18,7 @@ from pipkin.market.ticks import generate_ticks, get_latest_tick_time
 from pipkin.news.articles import load_shipped_articles
 from pipkin.news.economic_events import get_event_multipliers_by_minute, send_event_notifications
 from pipkin.notifications.service import delete_expired_notifications
+from pipkin.rankings.service import refresh_rankings
 from pipkin.school.service import load_shipped_lessons
 from pipkin.trading.sentiment import refresh_sentiments
 from pipkin.trading.settlement import settle_due_predictions
@@ -82,6 +83,7 @@ class MinuteJob:
         await settle_due_predictions(self._session_factory, now=now)
         async with self._session_factory.begin() as session:
             await refresh_sentiments(session)
+            await refresh_rankings(session, now=now)
         await send_event_notifications(self._session_factory, now=now)
         await self._delete_expired_rows(now)
 
