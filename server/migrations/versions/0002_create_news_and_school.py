@@ -16,7 +16,7 @@ RETURN jsonb_typeof(value) = 'string' AND value #>> '{}' ~ '\S'
 
 CREATE_LINES_VALIDATOR = """
 CREATE FUNCTION are_lesson_lines_valid(lines jsonb) RETURNS boolean IMMUTABLE STRICT
-RETURN jsonb_array_length(lines) > 0 AND NOT EXISTS (
+RETURN jsonb_typeof(lines) = 'array' AND lines <> '[]' AND NOT EXISTS (
     SELECT FROM jsonb_array_elements(lines) AS line
     WHERE (
         line ->> 'speaker' IN ('teacher', 'student') AND is_nonblank_json_string(line -> 'text')
@@ -26,11 +26,12 @@ RETURN jsonb_array_length(lines) > 0 AND NOT EXISTS (
 
 CREATE_QUESTIONS_VALIDATOR = """
 CREATE FUNCTION are_lesson_questions_valid(questions jsonb) RETURNS boolean IMMUTABLE STRICT
-RETURN NOT EXISTS (
+RETURN jsonb_typeof(questions) = 'array' AND NOT EXISTS (
     SELECT FROM jsonb_array_elements(questions) AS question
     WHERE (
         is_nonblank_json_string(question -> 'prompt')
         AND is_nonblank_json_string(question -> 'explanation')
+        AND jsonb_typeof(question -> 'choices') = 'array'
         AND jsonb_array_length(question -> 'choices') >= 2
         AND (
             SELECT bool_and(is_nonblank_json_string(choice))
