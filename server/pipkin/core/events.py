@@ -27,6 +27,10 @@ class Envelope(BaseModel):
     """Limits the audience to this session's sockets."""
     pair_code: str | None = None
     """Limits the audience to the sockets that subscribe to this pair."""
+    author_id: UUID | None = None
+    """Excludes the users who are on either side of a block with this user."""
+    follower_event_json: str | None = None
+    """Replaces `event_json` for the followers of `author_id`."""
 
 
 async def publish_events(session: AsyncSession, envelopes: Iterable[Envelope]) -> None:

@@ -3,10 +3,11 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, Select, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pipkin.accounts.service import lock_profile
 from pipkin.core.bulk import build_bulk_insert
 from pipkin.core.events import Envelope, publish_events
 from pipkin.notifications.models import Notification, NotificationKind, NotificationOptOut
@@ -56,6 +57,15 @@ async def send_notifications(
     await publish_events(session, envelopes)
 
 
+async def mark_notifications_read(session: AsyncSession, *, user_id: UUID, up_to_id: int) -> None:
+    unread_ids = _select_unlocked_ids(
+        Notification.user_id == user_id, Notification.id <= up_to_id, ~Notification.is_read
+    )
+    await session.execute(
+        update(Notification).where(Notification.id.in_(unread_ids)).values(is_read=True)
+    )
+
+
 async def get_settings(session: AsyncSession, *, user_id: UUID) -> NotificationSettingsResponse:
     disabled_kinds = set(
         await session.scalars(
@@ -70,6 +80,8 @@ async def get_settings(session: AsyncSession, *, user_id: UUID) -> NotificationS
 async def update_setting(
     session: AsyncSession, *, user_id: UUID, kind: NotificationKind, enabled: bool
 ) -> None:
+    # Without the lock, a concurrent account deletion makes the insert violate its foreign key.
+    await lock_profile(session, user_id=user_id)
     if enabled:
         await session.execute(delete(NotificationOptOut).filter_by(user_id=user_id, kind=kind))
     else:
@@ -79,6 +91,10 @@ async def update_setting(
 
 
 async def delete_expired_notifications(session: AsyncSession, *, now: datetime) -> None:
-    await session.execute(
-        delete(Notification).where(Notification.created_at < now - NOTIFICATION_RETENTION)
-    )
+    expired_ids = _select_unlocked_ids(Notification.created_at < now - NOTIFICATION_RETENTION)
+    await session.execute(delete(Notification).where(Notification.id.in_(expired_ids)))
+
+
+def _select_unlocked_ids(*conditions: ColumnElement[bool]) -> Select[int]:
+    """Skip rows that another transaction is deleting or marking read. Waiting can deadlock."""
+    return select(Notification.id).where(*conditions).with_for_update(skip_locked=True)

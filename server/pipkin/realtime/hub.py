@@ -2,7 +2,7 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Container, Iterable
 from itertools import chain
 from uuid import UUID
 
@@ -48,14 +48,25 @@ class EventHub:
         if not self._subscribers_by_user_id[user_id]:
             del self._subscribers_by_user_id[user_id]
 
-    def dispatch_event(self, envelope: Envelope) -> None:
+    def dispatch_event(
+        self,
+        envelope: Envelope,
+        *,
+        blocked_ids: Container[UUID] = (),
+        follower_ids: Container[UUID] = (),
+    ) -> None:
+        """Queue the event. `blocked_ids` and `follower_ids` refer to `envelope.author_id`."""
         for subscriber in self._list_subscribers(envelope.user_id):
+            if subscriber.identity.user_id in blocked_ids:
+                continue
             if envelope.session_id and envelope.session_id != subscriber.identity.session_id:
                 continue
             if envelope.pair_code and envelope.pair_code not in subscriber.pair_codes:
                 continue
             if envelope.event_json is None:
                 subscriber.request_close(CloseCode.UNAUTHORIZED)
+            elif envelope.follower_event_json and subscriber.identity.user_id in follower_ids:
+                subscriber.send_event(envelope.follower_event_json)
             else:
                 subscriber.send_event(envelope.event_json)
 

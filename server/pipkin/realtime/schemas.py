@@ -6,6 +6,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field, RootModel
 
+from pipkin.community.schemas import PostNewEvent, PostReplyEvent
 from pipkin.core.schemas import Schema
 from pipkin.market.schemas import PairCode, TickEvent
 from pipkin.notifications.schemas import NotifyEvent
@@ -41,5 +42,14 @@ class ClientMessage(RootModel[AuthenticateMessage | SubscribeMessage]):
     pass
 
 
-class ServerEvent(RootModel[HeartbeatEvent | TickEvent | PredictionSettledEvent | NotifyEvent]):
+class ServerEvent(
+    RootModel[
+        HeartbeatEvent
+        | TickEvent
+        | PredictionSettledEvent
+        | NotifyEvent
+        | PostNewEvent
+        | PostReplyEvent
+    ]
+):
     pass

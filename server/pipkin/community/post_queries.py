@@ -1,0 +1,94 @@
+"""Reads posts as a viewer sees them. Each statement is built once, because that is costly."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, bindparam, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle, aliased
+
+from pipkin.accounts.models import Profile
+from pipkin.community.errors import PostNotFoundError
+from pipkin.community.models import Like, Post
+from pipkin.community.schemas import PostResponse
+from pipkin.community.visibility import IS_POST_VISIBLE, VIEWER_ID
+from pipkin.core.pagination import PAGE_QUERY_LIMIT, Page, build_page
+from pipkin.trading.models import Prediction
+
+POST_QUERY: Select[*tuple[Any, ...]] = (
+    select(
+        Bundle(
+            "metadata",
+            Post.id,
+            Post.sequence_number,
+            Post.parent_id,
+            Post.like_count,
+            Post.reply_count,
+            Post.hidden,
+            Post.created_at,
+            exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID).label("is_liked"),
+            (~IS_POST_VISIBLE).label("is_deleted"),
+        ),
+        Post.user_id,
+        Post.body,
+        Post.pair_code,
+        Post.prediction_id,
+        Bundle("author", Profile.id, Profile.nickname, Profile.level),
+        Bundle(
+            "prediction",
+            Prediction.pair_code,
+            Prediction.direction,
+            Prediction.lots,
+            Prediction.pips,
+            Prediction.pnl_jpy,
+        ),
+    )
+    .outerjoin_from(Post, Profile, Profile.id == Post.user_id)
+    .outerjoin(Prediction, Prediction.id == Post.prediction_id)
+)
+POST_BY_ID_QUERY = POST_QUERY.where(Post.id == bindparam("post_id"))
+
+Reply = aliased(Post)
+REPLIES_QUERY = (
+    POST_QUERY.where(
+        Post.parent_id == bindparam("post_id"),
+        Post.sequence_number > bindparam("cursor"),
+        IS_POST_VISIBLE | exists().where(Reply.parent_id == Post.id),
+    )
+    .order_by(Post.sequence_number)
+    .limit(PAGE_QUERY_LIMIT)
+)
+
+
+async def get_post(session: AsyncSession, *, viewer_id: UUID, post_id: UUID) -> PostResponse:
+    """Return the post, or its placeholder if the viewer may not see it."""
+    result = await session.execute(POST_BY_ID_QUERY, {"viewer_id": viewer_id, "post_id": post_id})
+    row = result.first()
+    if row is None:
+        raise PostNotFoundError
+    return build_post_response(row)
+
+
+async def list_replies(
+    session: AsyncSession, *, viewer_id: UUID, post_id: UUID, cursor: int | None
+) -> Page[PostResponse]:
+    if not await session.scalar(select(exists().where(Post.id == post_id))):
+        raise PostNotFoundError
+    rows = await session.execute(
+        REPLIES_QUERY, {"viewer_id": viewer_id, "post_id": post_id, "cursor": cursor or 0}
+    )
+    return build_page([build_post_response(row) for row in rows], lambda post: post.sequence_number)
+
+
+def build_post_response(row: Row[*tuple[Any, ...]]) -> PostResponse:
+    """Convert a row of `POST_QUERY`. A post that is not visible keeps only its metadata."""
+    if row.metadata.is_deleted:
+        return PostResponse(**row.metadata._asdict())
+    return PostResponse(
+        **row.metadata._asdict(),
+        user_id=row.user_id,
+        author=row.author if row.user_id else None,
+        body=row.body,
+        pair_code=row.pair_code,
+        verified_result=row.prediction if row.prediction_id else None,
+    )
