@@ -47,11 +47,13 @@ def _select_ranks(amounts: Subquery) -> Subquery:
 
 
 async def _insert_missing_entries(session: AsyncSession, kind: RankingKind) -> None:
+    # NOT EXISTS would get a quadratic plan while the table's statistics say that it is empty.
+    missing_ids = select(Profile.id).except_(select(RankingEntry.user_id).filter_by(kind=kind))
     await session.execute(
         insert(RankingEntry).from_select(
             ["user_id", "kind"],
             select(Profile.id, literal(kind, RankingEntry.kind.type))
-            .where(~exists().where(RankingEntry.user_id == Profile.id, RankingEntry.kind == kind))
+            .where(Profile.id.in_(missing_ids))
             .with_for_update(read=True, key_share=True, skip_locked=True),
         )
     )
