@@ -18,6 +18,8 @@ from pipkin.notifications.models import NotificationKind
 from pipkin.notifications.service import NewNotification, send_notifications
 
 NOTIFICATION_BATCH_SIZE = 1000
+# Further events wait a minute, so that simultaneous releases cannot delay the next tick.
+MAX_NOTIFIED_EVENTS_PER_RUN = 2
 
 
 async def list_economic_events(
@@ -79,6 +81,7 @@ async def send_event_notifications(session_factory: SessionFactory, *, now: date
                     EconomicEvent.at <= now + rules.NOTIFICATION_LEAD_TIME,
                 )
                 .order_by(EconomicEvent.at)
+                .limit(MAX_NOTIFIED_EVENTS_PER_RUN)
             )
         )
     for event_id in event_ids:

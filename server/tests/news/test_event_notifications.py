@@ -57,6 +57,19 @@ async def test_event_that_passed_during_an_outage_does_not_notify(
     assert await list_notifications() == []
 
 
+async def test_third_simultaneous_event_notifies_on_the_next_run(
+    user, create_event, market, list_notifications
+):
+    for _ in range(3):
+        await create_event(minutes_from_now=16)
+    await market.advance_clock(minutes=1)
+    assert len(await list_notifications()) == 2
+
+    await market.advance_clock(minutes=1)
+
+    assert len(await list_notifications()) == 3
+
+
 async def test_user_who_opted_out_is_skipped(
     user, create_user, create_event, market, list_notifications
 ):
