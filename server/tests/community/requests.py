@@ -53,3 +53,17 @@ async def create_settled_prediction(user, market):
     await market.set_prices({"USD/JPY": Decimal("150.186")})
     await market.advance_clock(minutes=60)
     return prediction
+
+
+async def list_all_items(user, path, **params):
+    """Return the items of every page of `path`."""
+    page = await user.get_json(path, **params)
+    items = page["items"]
+    while page["next_cursor"]:
+        page = await user.get_json(path, **params, cursor=page["next_cursor"])
+        items += page["items"]
+    return items
+
+
+async def report_post(user, post, reason="spam"):
+    (await user.post(f"/posts/{post['id']}/report", json={"reason": reason})).raise_for_status()
