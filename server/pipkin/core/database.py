@@ -5,8 +5,10 @@ from enum import StrEnum
 from typing import Any, ClassVar
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import DateTime, Enum, MetaData, PoolProxiedConnection, Text, event
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import DBAPIError, DisconnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -14,6 +16,8 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase
+
+CONNECT_TIMEOUT_SECONDS = 10
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -38,15 +42,38 @@ class Base(DeclarativeBase):
 
 def create_database_engine(database_url: str) -> AsyncEngine:
     """Create an engine for a `postgresql://` URL."""
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
-        # asyncpg parses the URL itself, so libpq parameters such as `sslmode` work.
-        async_creator=lambda: asyncpg.connect(database_url),
+        async_creator=lambda: _open_connection(database_url),
         pool_size=10,
         max_overflow=0,
         # Statement parameters include e-mail addresses, which must not reach a log.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", _replace_closed_connection)
+    return engine
+
+
+def _replace_closed_connection(_: object, __: object, connection: PoolProxiedConnection) -> None:
+    """Reconnect after a database restart, without the round trips of `pool_pre_ping`."""
+    if connection.driver_connection is None or connection.driver_connection.is_closed():
+        raise DisconnectionError
+
+
+async def _open_connection(database_url: str) -> asyncpg.Connection:
+    try:
+        # asyncpg parses the URL itself, so libpq parameters such as `sslmode` work.
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except asyncpg.PostgresError as error:
+        # SQLAlchemy would report "the database system is starting up" like a failed statement.
+        raise ConnectionError(str(error)) from error
+
+
+def is_connection_failure(error: Exception) -> bool:
+    """Return whether `error` means that the database is unavailable, so a retry may succeed."""
+    if isinstance(error, DBAPIError):
+        return error.connection_invalidated
+    return isinstance(error, OSError | PoolTimeoutError)
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -4,14 +4,13 @@ import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
-from asyncpg import CannotConnectNowError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
 
+from pipkin.core.database import is_connection_failure
 from pipkin.core.errors import ApiError, ErrorResponse, InvalidFieldError
 
 logger = logging.getLogger(__name__)
@@ -42,18 +41,13 @@ def register_error_handlers(app: FastAPI) -> None:
         return _render_error(error.status_code, body, error.headers)
 
     @app.exception_handler(OSError)
-    @app.exception_handler(CannotConnectNowError)
-    @app.exception_handler(PoolTimeoutError)
-    async def handle_connection_error(_: Request, error: Exception) -> JSONResponse:
+    @app.exception_handler(SQLAlchemyError)
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        if not is_connection_failure(error):
+            raise error
         logger.warning("The database is unavailable: %r", error)
         body = ErrorResponse(code="service_unavailable", message="The database is unavailable.")
         return _render_error(503, body)
-
-    @app.exception_handler(DBAPIError)
-    async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
-        if not error.connection_invalidated:
-            raise error
-        return await handle_connection_error(request, error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 
 from pipkin.auth.service import Identity, authenticate_token
 from pipkin.core.clock import Clock
-from pipkin.core.database import SessionFactory
+from pipkin.core.database import SessionFactory, is_connection_failure
 from pipkin.core.errors import ApiError
 from pipkin.realtime.hub import EventHub, Subscriber
 from pipkin.realtime.listener import serialize_heartbeat
@@ -29,8 +29,9 @@ async def _serve_until_close(websocket: WebSocket) -> CloseCode:
     hub: EventHub = websocket.app.state.hub
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-            identity = await _authenticate_socket(websocket)
-            await hub.is_listening.wait()
+            identity = await _authenticate_socket(websocket, hub)
+        if not hub.is_listening.is_set():
+            return CloseCode.TRY_AGAIN_LATER
         return await _exchange_messages(websocket, hub, Subscriber(identity))
     except ApiError:
         return CloseCode.UNAUTHORIZED
@@ -38,13 +39,19 @@ async def _serve_until_close(websocket: WebSocket) -> CloseCode:
         return CloseCode.INVALID_MESSAGE
     except TimeoutError:
         return CloseCode.TRY_AGAIN_LATER
+    except Exception as error:
+        if not is_connection_failure(error):
+            raise
+        return CloseCode.TRY_AGAIN_LATER
 
 
-async def _authenticate_socket(websocket: WebSocket) -> Identity:
+async def _authenticate_socket(websocket: WebSocket, hub: EventHub) -> Identity:
     """Read the token from the first message; a token in the URL would reach the logs."""
     session_factory: SessionFactory = websocket.app.state.session_factory
     clock: Clock = websocket.app.state.clock
     message = AuthenticateMessage.model_validate_json(await _receive_text(websocket))
+    # Waiting after the check instead would miss a sign-out that happens during the wait.
+    await hub.is_listening.wait()
     async with session_factory.begin() as session:
         return await authenticate_token(session, token=message.token, now=clock.get_time())
 
