@@ -12,7 +12,7 @@ from pipkin.auth.mailer import Mailer
 from pipkin.core.clock import Clock
 from pipkin.core.database import create_database_engine, create_session_factory
 from pipkin.core.settings import Settings
-from pipkin.jobs import MinuteJob
+from pipkin.jobs import MinuteJob, load_shipped_content
 from pipkin.market.price_feed import PriceFeed
 from pipkin.realtime.hub import EventHub
 from pipkin.realtime.listener import listen_for_events, send_heartbeats
@@ -29,13 +29,15 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer, price_feed: Pri
 
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+        # Scheduled first, so that a minute that begins during startup still gets its run.
+        minute_job.schedule_runs()
+        await load_shipped_content(session_factory, now=clock.get_time())
         async with minute_job.hold_lock():
             await minute_job.run_steps()
         tasks = [
             asyncio.create_task(listen_for_events(database_url=database_url, hub=hub)),
             asyncio.create_task(send_heartbeats(clock=clock, hub=hub)),
         ]
-        minute_job.schedule_runs()
         minute_job.scheduler.start()
         yield
         minute_job.scheduler.shutdown()

@@ -43,8 +43,6 @@ class MinuteJob:
         self._clock = clock
         self._price_feed = price_feed
         self.scheduler = AsyncIOScheduler(timezone=UTC)
-        # A job without a trigger runs once, when the scheduler starts.
-        self.scheduler.add_job(self._load_shipped_content, misfire_grace_time=None)
 
     def schedule_runs(self) -> None:
         """Run at the start of each of the clock's minutes, replacing any earlier schedule."""
@@ -86,9 +84,6 @@ class MinuteJob:
             await refresh_rankings(session, now=now)
         await send_event_notifications(self._session_factory, now=now)
         await self._delete_expired_rows(now)
-
-    async def _load_shipped_content(self) -> None:
-        await load_shipped_content(self._session_factory, now=self._clock.get_time())
 
     async def _generate_ticks(self, now: datetime, ticks_since: datetime | None) -> None:
         async with self._session_factory.begin() as session:
