@@ -4,7 +4,6 @@ import argparse
 import logging
 import sys
 from contextlib import suppress
-from typing import TypeVar
 
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
@@ -15,21 +14,17 @@ from pipkin.core.clock import SystemClock
 from pipkin.core.settings import PriceSettings, Settings, SmtpSettings
 from pipkin.market.price_feed import RandomWalkFeed
 
-SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
-
-def load_settings(settings_type: type[SettingsType]) -> SettingsType:
-    """Read `settings_type` from the environment, or exit naming each invalid variable."""
+def list_settings_errors(settings_type: type[BaseSettings]) -> list[str]:
+    """Return one line for each missing or invalid environment variable of `settings_type`."""
     try:
-        return settings_type()
+        settings_type()
     except ValidationError as error:
         prefix = settings_type.model_config["env_prefix"]
-        sys.exit(
-            "\n".join(
-                f"{prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}"
-                for detail in error.errors()
-            )
-        )
+        return [
+            f"{prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
+        ]
+    return []
 
 
 def main() -> None:
@@ -38,12 +33,20 @@ def main() -> None:
     parser.add_argument("--port", type=int, default=8000)
     arguments = parser.parse_args()
 
+    settings_errors = [
+        *list_settings_errors(Settings),
+        *list_settings_errors(SmtpSettings),
+        *list_settings_errors(PriceSettings),
+    ]
+    if settings_errors:
+        sys.exit("\n".join(settings_errors))
+
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
     app = create_app(
-        settings=load_settings(Settings),
+        settings=Settings(),
         clock=SystemClock(),
-        mailer=SmtpMailer(load_settings(SmtpSettings)),
-        price_feed=RandomWalkFeed(load_settings(PriceSettings).seed.get_secret_value()),
+        mailer=SmtpMailer(SmtpSettings()),
+        price_feed=RandomWalkFeed(PriceSettings().seed.get_secret_value()),
     )
     with suppress(KeyboardInterrupt):
         create_server(app, host=arguments.host, port=arguments.port).run()

@@ -6,18 +6,20 @@ from pydantic import EmailStr, Field, HttpUrl, PostgresDsn, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-class Settings(BaseSettings):
-    """What the application needs, whichever mailer and price feed it receives."""
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+class Settings(EnvironmentSettings):
+    """What the application needs, whichever mailer and price feed it receives."""
 
     database_url: PostgresDsn
     partner_broker_url: HttpUrl
     contact_email: EmailStr
 
 
-class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+class SmtpSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_")
 
     host: str
     port: int = 587
@@ -27,8 +29,8 @@ class SmtpSettings(BaseSettings):
     sender: EmailStr
 
 
-class PriceSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="PRICE_", hide_input_in_errors=True)
+class PriceSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="PRICE_")
 
     # A short seed can be recovered from a few public prices, which reveals all future prices.
     seed: Annotated[SecretStr, Field(min_length=32)]
