@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pipkin.market.models import Pair
 from pipkin.trading.models import IS_OPEN, PairSentiment, Prediction
 from pipkin.trading.rules import MIN_SENTIMENT_USER_COUNT, Direction
 
@@ -26,4 +27,4 @@ async def refresh_sentiments(session: AsyncSession) -> None:
 
 
 async def list_sentiments(session: AsyncSession) -> Sequence[PairSentiment]:
-    return (await session.scalars(select(PairSentiment))).all()
+    return (await session.scalars(select(PairSentiment).join(Pair).where(Pair.active))).all()
