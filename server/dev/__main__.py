@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import csv
 import sys
 from contextlib import suppress
 from pathlib import Path
@@ -20,10 +21,16 @@ PRICE_SEED = "development"
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev", description="Run the dev server.")
+    parser.add_argument(
+        "--host", default="0.0.0.0", help="default: every interface, so that a phone can connect"
+    )
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--no-demo-data", action="store_true")
     parser.add_argument(
-        "--tick-fixture", type=Path, metavar="FILE", help="replay prices from this CSV file"
+        "--tick-fixture",
+        type=Path,
+        metavar="FILE",
+        help="replay prices from a CSV file such as dev/sample_ticks.csv",
     )
     parser.add_argument(
         "--test-database",
@@ -38,13 +45,15 @@ def create_price_feed(fixture_path: Path | None) -> PriceFeed:
         return RandomWalkFeed(PRICE_SEED)
     try:
         return FixtureFeed(fixture_path)
-    except (OSError, ValueError, ArithmeticError, LookupError, TypeError) as error:
-        sys.exit(f"Cannot read --tick-fixture {fixture_path} as a CSV file of prices: {error!r}")
+    except (OSError, ValueError, csv.Error) as error:
+        sys.exit(f"Cannot read --tick-fixture {fixture_path}: {error}")
 
 
 async def run_dev_server(arguments: argparse.Namespace) -> None:
     source_feed = create_price_feed(arguments.tick_fixture)
     database_url = get_database_url()
+    if not database_url.startswith(("postgresql://", "postgres://")):
+        sys.exit("DATABASE_URL must have the form postgresql://HOST/DATABASE.")
     try:
         if arguments.test_database:
             database_url = get_database_url(f"pipkin_test_{arguments.port}")
@@ -58,8 +67,7 @@ async def run_dev_server(arguments: argparse.Namespace) -> None:
         source_feed=source_feed,
         with_demo_data=not arguments.no_demo_data,
     )
-    # Every interface, so that a phone on the same network reaches the API.
-    await create_server(app, host="0.0.0.0", port=arguments.port).serve()
+    await create_server(app, host=arguments.host, port=arguments.port).serve()
 
 
 if __name__ == "__main__":

@@ -1,5 +1,4 @@
 from datetime import datetime
-from decimal import Decimal
 from ipaddress import ip_address
 from typing import Annotated
 
@@ -8,7 +7,7 @@ from pydantic import Field
 
 from dev.controls import MarketControls
 from dev.mailer import FileMailer
-from dev.price_feeds import PausableFeed
+from dev.price_feeds import PausableFeed, Price
 from pipkin.auth.schemas import Email
 from pipkin.core.schemas import Schema
 from pipkin.market.schemas import PairCode
@@ -25,7 +24,7 @@ class ClockAdvanceRequest(Schema):
 
 
 class TicksRequest(Schema):
-    prices: dict[PairCode, Annotated[Decimal, Field(ge=Decimal("0.001"), lt=1_000_000)]]
+    prices: dict[PairCode, Price]
 
 
 class ClockResponse(Schema):

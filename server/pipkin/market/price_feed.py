@@ -28,6 +28,15 @@ EventMultipliers = Mapping[str, int]
 """The factor by which calendar events scale one minute's step, by currency. The default is 1."""
 
 
+def add_cross_rates(jpy_prices: Prices) -> Prices:
+    prices = dict(jpy_prices)
+    for pair_code in DERIVED_PAIR_CODES:
+        base_currency, quote_currency = split_pair_code(pair_code)
+        cross_rate = prices[f"{base_currency}/JPY"] / prices[f"{quote_currency}/JPY"]
+        prices[pair_code] = round_price(pair_code, cross_rate)
+    return prices
+
+
 class PriceFeed(Protocol):
     def get_prices(
         self, *, minute: datetime, previous_prices: Prices, event_multipliers: EventMultipliers
@@ -57,11 +66,7 @@ class RandomWalkFeed:
             growth_factor = Decimal(math.exp(steps[base_currency] - steps[quote_currency]))
             previous_price = previous_prices.get(pair_code, initial_price)
             prices[pair_code] = round_price(pair_code, previous_price * growth_factor)
-        for pair_code in DERIVED_PAIR_CODES:
-            base_currency, quote_currency = split_pair_code(pair_code)
-            cross_rate = prices[f"{base_currency}/JPY"] / prices[f"{quote_currency}/JPY"]
-            prices[pair_code] = round_price(pair_code, cross_rate)
-        return prices
+        return add_cross_rates(prices)
 
     def _calculate_step(self, currency: str, minute: datetime) -> float:
         """Return a log return that depends only on the seed, `currency` and `minute`."""
