@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import BigInteger, Subquery, Text, func, literal, select
+from sqlalchemy import BigInteger, Subquery, Text, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,32 +24,28 @@ POSITION_KEY = func.concat_ws(" ", *POSITION_COLUMNS, type_=Text)
 
 def select_weekly_pnl(now: datetime) -> Subquery:
     """Users with no settled prediction in the week of `now` have no row."""
-    return (
-        select(
-            Prediction.user_id, func.sum(Prediction.pnl_jpy).cast(BigInteger).label("amount_jpy")
-        )
+    return _sum_by_user(
+        select(Prediction.user_id, Prediction.pnl_jpy.label("amount_jpy"))
         .where(Prediction.status == PredictionStatus.SETTLED)
         .where(Prediction.exit_at >= get_week_start(now))
-        .group_by(Prediction.user_id)
         .subquery()
     )
 
 
 async def select_total_assets(session: AsyncSession) -> Subquery:
     pnl_by_position = literal(await _calculate_pnl_by_position(session), JSONB)
-    pnl_jpy = pnl_by_position[POSITION_KEY].astext.cast(BigInteger)
-    unrealized = (
-        select(Prediction.user_id, func.sum(pnl_jpy).cast(BigInteger).label("pnl_jpy"))
-        .where(IS_OPEN)
-        .group_by(Prediction.user_id)
-        .subquery()
-    )
-    total_assets_jpy = Profile.cash_jpy + func.coalesce(unrealized.c.pnl_jpy, 0)
-    return (
-        select(Profile.id.label("user_id"), total_assets_jpy.label("amount_jpy"))
-        .outerjoin(unrealized, unrealized.c.user_id == Profile.id)
-        .subquery()
-    )
+    unrealized_pnl_jpy = pnl_by_position[POSITION_KEY].astext.cast(BigInteger)
+    # A join would get a quadratic plan while the statistics say that no prediction is open.
+    assets = union_all(
+        select(Profile.id.label("user_id"), Profile.cash_jpy.label("amount_jpy")),
+        select(Prediction.user_id, unrealized_pnl_jpy).where(IS_OPEN),
+    ).subquery()
+    return _sum_by_user(assets)
+
+
+def _sum_by_user(amounts: Subquery) -> Subquery:
+    total_jpy = func.sum(amounts.c.amount_jpy).cast(BigInteger).label("amount_jpy")
+    return select(amounts.c.user_id, total_jpy).group_by(amounts.c.user_id).subquery()
 
 
 async def _calculate_pnl_by_position(session: AsyncSession) -> dict[str, int]:

@@ -6,7 +6,7 @@ refresh never waits for a deletion and the two cannot deadlock.
 
 from datetime import datetime
 
-from sqlalchemy import Subquery, exists, func, insert, literal, select, tuple_, update
+from sqlalchemy import Subquery, func, insert, literal, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pipkin.accounts.models import Profile
@@ -41,7 +41,7 @@ def _select_ranks(amounts: Subquery) -> Subquery:
             func.rank().over(order_by=highest_first).label("rank"),
             func.row_number().over(order_by=(highest_first, amounts.c.user_id)).label("row_number"),
         )
-        .where(~exists().where(User.id == amounts.c.user_id, User.suspended))
+        .where(amounts.c.user_id.not_in(select(User.id).where(User.suspended)))
         .subquery()
     )
 
