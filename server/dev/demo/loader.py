@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo import scenarios
+from dev.demo.conversations import load_demo_conversations
 from dev.demo.economic_events import load_sample_events
 from dev.demo.price_history import fill_price_history
 from dev.demo.simulation import SimulatedMarket
@@ -25,6 +26,7 @@ async def load_demo_data(session: AsyncSession, *, now: datetime) -> None:
     users_by_email = build_users_by_email()
     if not await session.scalar(select(exists().where(User.email.in_(users_by_email)))):
         await _load_accounts(session, users_by_email, now)
+        await load_demo_conversations(session, users=list(users_by_email.values()), now=now)
 
 
 async def _load_accounts(
