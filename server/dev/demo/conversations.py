@@ -27,6 +27,8 @@ RANDOM_SEED = 1
 MAX_REPLY_INTERVAL = timedelta(minutes=12)
 MAX_REPLY_LIKE_COUNT = 4
 FOLLOWEE_COUNT = 12
+MAX_FOLLOW_AGE = timedelta(weeks=2)
+MAX_NOTIFICATION_AGE = timedelta(days=2)
 UNREAD_NOTIFICATION_COUNT = 3
 
 
@@ -85,7 +87,7 @@ async def load_demo_conversations(
     await session.execute(build_bulk_insert(Post, [vars(post) for post in posts]))
     await session.execute(build_bulk_insert(Like, _build_likes(like_counts, user_ids, random, now)))
     await session.execute(build_bulk_insert(Follow, _build_follows(posts, user_ids, random, now)))
-    await _insert_notifications(session, user_ids[0], since=now - timedelta(days=2))
+    await _insert_notifications(session, user_ids[0], since=now - MAX_NOTIFICATION_AGE)
 
 
 def _read_conversations() -> list[Conversation]:
@@ -175,7 +177,7 @@ def _build_follows(
     """Make each user follow authors of top-level posts, so that no Following feed is empty."""
     author_ids = list(dict.fromkeys(post.user_id for post in posts if post.parent_id is None))
     follows = sorted(
-        (now - random.random() * timedelta(weeks=1), follower_id, followee_id)
+        (now - random.random() * MAX_FOLLOW_AGE, follower_id, followee_id)
         for follower_id in user_ids
         for followee_id in _sample_other_ids(author_ids, follower_id, FOLLOWEE_COUNT, random)
     )

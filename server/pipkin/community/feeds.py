@@ -3,7 +3,16 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, Select, bindparam, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Integer,
+    Select,
+    bindparam,
+    literal_column,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pipkin.community.models import Follow, Post
@@ -17,6 +26,8 @@ from pipkin.community.visibility import (
 from pipkin.core.pagination import PAGE_QUERY_LIMIT, Page, build_page
 
 MAX_SEQUENCE_NUMBER = 2**63 - 1
+# Literal SQL: with a parameter as the limit, PostgreSQL plans the statement on every request.
+PAGE_LIMIT = literal_column(str(PAGE_QUERY_LIMIT), Integer)
 # Must imply `FEED_INDEX_PREDICATE`, or PostgreSQL cannot use the partial indexes.
 IS_FEED_POST = Post.parent_id.is_(None) & IS_POST_PUBLISHED
 
@@ -53,7 +64,7 @@ def build_feed_query(feed: Feed, *, by_pair: bool, by_author: bool) -> Executabl
         condition = IS_FEED_POST & Post.sequence_number.in_(_select_following_page(condition))
     else:
         condition &= build_user_visibility_condition(Post.user_id)
-    return POST_QUERY.where(condition).order_by(Post.sequence_number.desc()).limit(PAGE_QUERY_LIMIT)
+    return POST_QUERY.where(condition).order_by(Post.sequence_number.desc()).limit(PAGE_LIMIT)
 
 
 def _select_following_page(condition: ColumnElement[bool]) -> Select[int]:
@@ -81,15 +92,13 @@ def _select_following_page(condition: ColumnElement[bool]) -> Select[int]:
         select(followees.c.followee_id)
         .where(build_user_visibility_condition(followees.c.followee_id))
         .order_by(followees.c.sequence_number.desc())
-        .limit(PAGE_QUERY_LIMIT)
+        .limit(PAGE_LIMIT)
         .subquery()
     )
-    posts = (
-        newest_posts.where(Post.user_id == authors.c.followee_id).limit(PAGE_QUERY_LIMIT).lateral()
-    )
+    posts = newest_posts.where(Post.user_id == authors.c.followee_id).limit(PAGE_LIMIT).lateral()
     return (
         select(posts.c.sequence_number)
         .join_from(authors, posts, true())
         .order_by(posts.c.sequence_number.desc())
-        .limit(PAGE_QUERY_LIMIT)
+        .limit(PAGE_LIMIT)
     )

@@ -15,6 +15,13 @@ from pipkin.community.visibility import IS_POST_VISIBLE, VIEWER_ID
 from pipkin.core.pagination import PAGE_QUERY_LIMIT, Page, build_page
 from pipkin.trading.models import Prediction
 
+# A scalar subquery, because PostgreSQL may answer EXISTS by reading all of the viewer's likes.
+IS_LIKED = (
+    select(Like.post_id)
+    .where(Like.post_id == Post.id, Like.user_id == VIEWER_ID)
+    .scalar_subquery()
+    .is_not(None)
+)
 POST_QUERY: Select[*tuple[Any, ...]] = (
     select(
         Bundle(
@@ -26,7 +33,7 @@ POST_QUERY: Select[*tuple[Any, ...]] = (
             Post.reply_count,
             Post.hidden,
             Post.created_at,
-            exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID).label("is_liked"),
+            IS_LIKED.label("is_liked"),
             (~IS_POST_VISIBLE).label("is_deleted"),
         ),
         Post.user_id,

@@ -5,6 +5,8 @@ from pipkin.accounts.rules import INVISIBLE_CHARACTER
 from pipkin.core.rate_limits import RateLimit
 
 MAX_POST_LENGTH = 280
+# NFC composes at most four code points into one.
+MAX_DECOMPOSED_LENGTH = 4 * MAX_POST_LENGTH
 POST_RATE_LIMIT = RateLimit(max_count=5, window=timedelta(minutes=1))
 
 # The characters of JavaScript's `trim()`, so that the app counts the same length.
@@ -16,9 +18,12 @@ TRIMMED_CHARACTERS = (
 
 def parse_post_body(text: str) -> str:
     """Return `text` trimmed and in NFC, after validating its length in code points."""
-    body = unicodedata.normalize("NFC", text).strip(TRIMMED_CHARACTERS)
-    if not INVISIBLE_CHARACTER.sub("", body).strip():
-        raise ValueError("must not be blank")
+    body = text.strip(TRIMMED_CHARACTERS)
+    # Normalization takes quadratic time on combining marks, and cannot make a longer text valid.
+    if len(body) <= MAX_DECOMPOSED_LENGTH:
+        body = unicodedata.normalize("NFC", body)
     if len(body) > MAX_POST_LENGTH:
         raise ValueError(f"must have at most {MAX_POST_LENGTH} characters, not {len(body)}")
+    if not INVISIBLE_CHARACTER.sub("", body).strip():
+        raise ValueError("must not be blank")
     return body

@@ -12,7 +12,6 @@ from sqlalchemy import (
     exists,
     select,
 )
-from sqlalchemy.orm import aliased
 
 from pipkin.auth.models import User
 from pipkin.community.models import Block, Follow, Post
@@ -25,13 +24,13 @@ VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 def build_follow_condition(
     *, follower_id: UserIdExpression, followee_id: UserIdExpression
 ) -> Exists:
-    follow = aliased(Follow)
-    return exists().where(follow.follower_id == follower_id, follow.followee_id == followee_id)
+    condition = (Follow.follower_id == follower_id) & (Follow.followee_id == followee_id)
+    return exists().where(condition).correlate_except(Follow)
 
 
 def build_block_condition(*, blocker_id: UserIdExpression, blocked_id: UserIdExpression) -> Exists:
-    block = aliased(Block)
-    return exists().where(block.blocker_id == blocker_id, block.blocked_id == blocked_id)
+    condition = (Block.blocker_id == blocker_id) & (Block.blocked_id == blocked_id)
+    return exists().where(condition).correlate_except(Block)
 
 
 def build_user_visibility_condition(user_id: UserIdExpression) -> ColumnElement[bool]:

@@ -59,6 +59,12 @@ async def test_281_code_points_are_refused(user):
     assert response.json()["message"] == "body: must have at most 280 characters, not 281"
 
 
+async def test_oversized_body_is_refused_before_normalization(user):
+    response = await send_post(user, "e\u0301" * 10_000)
+
+    assert response.json()["message"] == "body: must have at most 280 characters, not 20000"
+
+
 @pytest.mark.parametrize("body", ["a\x00", "a\ud800"], ids=["NUL", "lone surrogate"])
 async def test_unstorable_body_is_refused(user, body):
     content = json.dumps({"id": str(uuid4()), "body": body})
