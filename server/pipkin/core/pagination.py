@@ -4,6 +4,7 @@ from collections.abc import Callable, Sequence
 from typing import Annotated, Generic, TypeVar
 
 from fastapi import Query
+from pydantic import ConfigDict
 
 from pipkin.core.schemas import Schema
 
@@ -17,6 +18,9 @@ IntegerCursor = Annotated[int | None, Query(ge=0, le=2**53)]
 
 
 class Page(Schema, Generic[Item]):
+    # For `Page[X]`, pydantic would look for docstrings in the source of the line that subscripts.
+    model_config = ConfigDict(use_attribute_docstrings=False)
+
     items: list[Item]
     next_cursor: str | None = None
 

@@ -1,6 +1,7 @@
 from typing import get_args
 
 from pipkin.accounts import rules as account_rules
+from pipkin.community import rules as community_rules
 from pipkin.core.schemas import Schema
 from pipkin.market import rules as market_rules
 from pipkin.progression import rules as progression_rules
@@ -15,6 +16,7 @@ class GameRules(Schema):
     max_goal_jpy: int = account_rules.MAX_GOAL_JPY
     min_nickname_length: int = account_rules.MIN_NICKNAME_LENGTH
     max_nickname_length: int = account_rules.MAX_NICKNAME_LENGTH
+    max_post_length: int = community_rules.MAX_POST_LENGTH
     max_stamina: int = account_rules.MAX_STAMINA
     stamina_interval_seconds: int = account_rules.STAMINA_INTERVAL.seconds
     max_price_age_seconds: int = market_rules.MAX_PRICE_AGE.seconds
