@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the whole seconds from `now` to `deadline`, rounded up and never negative. */
+export function getSecondsUntil(deadline: number, now: number): number {
+  return Math.max(0, Math.ceil((deadline - now) / SECOND_MS));
+}
