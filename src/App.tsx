@@ -1,0 +1,55 @@
+import { ErrorBoundary } from '@sentry/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from './components/layout';
+import { useLanguagePreference } from './hooks/app/useLanguage';
+import { ServicesContext } from './hooks/app/useServices';
+import { useStartup } from './hooks/app/useStartup';
+import { SessionScope } from './navigation/SessionScope';
+import { SignedInNavigator } from './navigation/SignedInNavigator';
+import { SignedOutNavigator } from './navigation/SignedOutNavigator';
+import { CrashScreen } from './screens/Crash/CrashScreen';
+import type { Services } from './services/Services';
+import { useSessionStore } from './stores/session';
+import { colors } from './theme';
+
+export function App({ services }: { services: Services }) {
+  const isReady = useStartup(services);
+  const session = useSessionStore((state) => state.session);
+  useLanguagePreference();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StatusBar style="light" />
+            <ErrorBoundary fallback={({ resetError }) => <CrashScreen onRetry={resetError} />}>
+              {session ? (
+                <SessionScope key={session.token} session={session}>
+                  <SignedInNavigator hasProfile={session.hasProfile} />
+                </SessionScope>
+              ) : (
+                <SignedOutNavigator />
+              )}
+              <ToastHost />
+            </ErrorBoundary>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });
