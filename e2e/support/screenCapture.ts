@@ -1,0 +1,28 @@
+import { expect, type Page } from '@playwright/test';
+
+const DEFAULT_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+const OTHER_PHONES = [
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+];
+// Charts and lists draw a few frames after they are measured.
+const LAYOUT_DELAY_MS = 400;
+
+/** Saves `screenshots/<language>-<width>/<name>.png`, by default once nothing is loading. */
+export type CaptureScreen = (name: string, options?: { isLoading: boolean }) => Promise<void>;
+
+export async function createScreenCapture(page: Page, language: string): Promise<CaptureScreen> {
+  const phones = process.env.ALL_WIDTHS ? [...OTHER_PHONES, DEFAULT_PHONE] : [DEFAULT_PHONE];
+  const devTools = await page.context().newCDPSession(page);
+
+  return async (name, options) => {
+    if (!options?.isLoading)
+      await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
+    for (const { width, height, insets } of phones) {
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await page.setViewportSize({ width, height });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${language}-${width}/${name}.png` });
+    }
+  };
+}
