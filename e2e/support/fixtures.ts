@@ -56,7 +56,7 @@ export const test = base.extend<Fixtures>({
   },
 
   captureScreen: async ({ page, locale = 'en' }, use) => {
-    await use(await createScreenCapture(page, locale));
+    await use(createScreenCapture(page, locale));
   },
 });
 

@@ -11,18 +11,20 @@ const LAYOUT_DELAY_MS = 400;
 /** Saves `screenshots/<language>-<width>/<name>.png`, by default once nothing is loading. */
 export type CaptureScreen = (name: string, options?: { isLoading: boolean }) => Promise<void>;
 
-export async function createScreenCapture(page: Page, language: string): Promise<CaptureScreen> {
+export function createScreenCapture(page: Page, language: string): CaptureScreen {
   const phones = process.env.ALL_WIDTHS ? [...OTHER_PHONES, DEFAULT_PHONE] : [DEFAULT_PHONE];
-  const devTools = await page.context().newCDPSession(page);
 
   return async (name, options) => {
     if (!options?.isLoading)
       await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
+    const devTools = await page.context().newCDPSession(page);
     for (const { width, height, insets } of phones) {
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize({ width, height });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: `screenshots/${language}-${width}/${name}.png` });
     }
+    // An attached session resets `navigator.onLine` at the next page load.
+    await devTools.detach();
   };
 }
