@@ -13,6 +13,7 @@ import legal from './legal.json';
 import news from './news.json';
 import profile from './profile.json';
 import rankings from './rankings.json';
+import relationships from './relationships.json';
 import result from './result.json';
 import school from './school.json';
 import settings from './settings.json';
@@ -35,6 +36,7 @@ export const ja = {
   news,
   profile,
   rankings,
+  relationships,
   result,
   school,
   settings,

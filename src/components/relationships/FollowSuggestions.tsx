@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { CardList, Column, ProfitText, SectionHeader, SkeletonRows } from '@/components/common';
+import { QueryContent } from '@/components/layout';
+import { useFollowSuggestions } from '@/hooks/relationships/useProfileLists';
+
+import { FollowButton } from './FollowButton';
+import { ProfileRow } from './ProfileRow';
+
+/** Supplements an empty state, so it renders nothing when it has no suggestion to show. */
+export function FollowSuggestions() {
+  const { t } = useTranslation();
+  const query = useFollowSuggestions();
+  if (!query.isLoading && !query.data?.length) return null;
+
+  return (
+    <Column gap="md">
+      <SectionHeader title={t('relationships.topThisWeek')} />
+      <QueryContent query={query} skeleton={<SkeletonRows rowCount={3} />}>
+        {(suggestions) => (
+          <CardList>
+            {suggestions.map((suggestion) => (
+              <ProfileRow
+                key={suggestion.id}
+                profile={suggestion}
+                detail={<ProfitText variant="footnote" amount={suggestion.amount_jpy} />}
+              >
+                <FollowButton
+                  variant="pill"
+                  userId={suggestion.id}
+                  isFollowing={suggestion.is_following}
+                />
+              </ProfileRow>
+            ))}
+          </CardList>
+        )}
+      </QueryContent>
+    </Column>
+  );
+}

@@ -1,0 +1,94 @@
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { type ProfileListItem, updateBlock } from '@/api/relationships';
+import type { Schemas } from '@/api/types';
+import { getProfileQueryKey, useCurrentUserId } from '@/hooks/account/useAccount';
+import { showToast } from '@/stores/toast';
+
+import { updateCachedLists, updateCachedProfile, writeFollowState } from './relationshipCache';
+import { BLOCKS_QUERY_KEY, PROFILE_LISTS_QUERY_KEY } from './useProfileLists';
+
+type Post = Schemas['PostResponse'];
+
+interface BlockOptions {
+  userId: string;
+  nickname: string;
+  /** Called even if the cache update unmounts the caller. */
+  onSuccess: () => void;
+}
+
+/** Takes true to block `userId`, and false to unblock. */
+export function useBlock({
+  userId,
+  nickname,
+  onSuccess,
+}: BlockOptions): UseMutationResult<void, Error, boolean> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const currentUserId = useCurrentUserId();
+
+  return useMutation({
+    mutationFn: (isBlocked) => updateBlock(userId, isBlocked),
+    onSuccess: async (_response, isBlocked) => {
+      const affectedQueryKeys = [
+        ['posts'],
+        ['inbox'],
+        PROFILE_LISTS_QUERY_KEY,
+        BLOCKS_QUERY_KEY,
+        getProfileQueryKey(userId),
+        getProfileQueryKey(currentUserId),
+      ];
+      // A response that is in flight predates the change.
+      await Promise.all(
+        affectedQueryKeys.map((queryKey) => queryClient.cancelQueries({ queryKey })),
+      );
+
+      onSuccess();
+      updateCachedProfile(queryClient, userId, () => ({ is_blocked: isBlocked }));
+      updateCachedLists<ProfileListItem>(
+        queryClient,
+        isBlocked ? PROFILE_LISTS_QUERY_KEY : BLOCKS_QUERY_KEY,
+        (profiles) => profiles.filter((profile) => profile.id !== userId),
+      );
+      if (isBlocked) {
+        writeFollowState(queryClient, userId, false);
+        removeUserContent(queryClient, userId);
+      }
+      for (const queryKey of affectedQueryKeys) void queryClient.invalidateQueries({ queryKey });
+      showToast(t(`relationships.${isBlocked ? 'block' : 'unblock'}.done`, { nickname }));
+    },
+  });
+}
+
+/** Also covers inactive queries, which are persisted and readable offline. */
+function removeUserContent(queryClient: QueryClient, userId: string): void {
+  updateCachedLists<Post>(queryClient, ['posts'], (posts) =>
+    posts.filter((post) => post.user_id !== userId),
+  );
+  queryClient.setQueriesData<Post>({ queryKey: ['posts'] }, (post) =>
+    post?.user_id === userId ? redactPost(post) : undefined,
+  );
+  updateCachedLists<Schemas['NotificationResponse']>(queryClient, ['inbox'], (notifications) =>
+    notifications.filter(
+      (notification) => !('actor' in notification && notification.actor.id === userId),
+    ),
+  );
+}
+
+function redactPost(post: Post): Post {
+  return {
+    ...post,
+    is_deleted: true,
+    user_id: null,
+    author: null,
+    body: null,
+    pair_code: null,
+    verified_result: null,
+  };
+}
