@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList, Column, ProfitText, SectionHeader, SkeletonRows } from '@/components/common';
@@ -7,11 +8,11 @@ import { useFollowSuggestions } from '@/hooks/relationships/useProfileLists';
 import { FollowButton } from './FollowButton';
 import { ProfileRow } from './ProfileRow';
 
-/** Supplements an empty state, so it renders nothing when it has no suggestion to show. */
-export function FollowSuggestions() {
+/** Suggestions are optional content: without any, offline or after an error, `fallback` renders. */
+export function FollowSuggestions({ fallback }: { fallback?: ReactNode }) {
   const { t } = useTranslation();
   const query = useFollowSuggestions();
-  if (!query.isLoading && !query.data?.length) return null;
+  if (!query.isLoading && !query.data?.length) return fallback;
 
   return (
     <Column gap="md">

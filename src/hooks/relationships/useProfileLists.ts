@@ -1,3 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
 import {
   type FollowRelation,
   type FollowSuggestion,
@@ -12,6 +15,7 @@ import { type PagedQuery, usePagedQuery } from '@/hooks/app/usePagedQuery';
 /** The prefix of the keys of every list whose rows have a follow button. */
 export const PROFILE_LISTS_QUERY_KEY = ['profileLists'];
 export const BLOCKS_QUERY_KEY = ['blocks'];
+const SEARCH_QUERY_KEY = [...PROFILE_LISTS_QUERY_KEY, 'search'];
 
 export function useFollowList(
   userId: string,
@@ -24,8 +28,16 @@ export function useFollowList(
 }
 
 export function useProfileSearch(nickname: string): PagedQuery<ProfileListItem> {
+  const queryClient = useQueryClient();
+
+  // Each typed prefix is a query, and would evict another one from the bounded offline cache.
+  useEffect(
+    () => () => queryClient.removeQueries({ queryKey: [...SEARCH_QUERY_KEY, nickname] }),
+    [nickname, queryClient],
+  );
+
   return usePagedQuery({
-    queryKey: [...PROFILE_LISTS_QUERY_KEY, 'search', nickname],
+    queryKey: [...SEARCH_QUERY_KEY, nickname],
     getPage: (cursor) => searchProfiles(nickname, cursor),
   });
 }
