@@ -55,8 +55,8 @@ export const test = base.extend<Fixtures>({
     await context.close();
   },
 
-  captureScreen: async ({ page, locale = 'en' }, use) => {
-    await use(createScreenCapture(page, locale));
+  captureScreen: async ({ page, locale }, use) => {
+    await use(createScreenCapture(page, locale ?? 'en'));
   },
 });
 
