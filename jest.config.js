@@ -7,7 +7,7 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@sentry|@shopify/flash-list|country-flag-icons))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@sentry|@shopify/flash-list))',
   ],
 });
 

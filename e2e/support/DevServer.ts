@@ -17,7 +17,8 @@ export class DevServer extends ApiClient {
 
   /** Starts at the beginning of a minute with the feed paused, so only the test moves prices. */
   static async start(port: number, withDemoData: boolean): Promise<DevServer> {
-    const command = `-C server run python -m dev --port ${port} --test-database`.split(' ');
+    const command =
+      `-C server run python -m dev --host 127.0.0.1 --port ${port} --test-database`.split(' ');
     const serverProcess = spawn('poetry', withDemoData ? command : [...command, '--no-demo-data'], {
       stdio: ['ignore', 'ignore', 'pipe'],
     });

@@ -1,8 +1,4 @@
-import AU from 'country-flag-icons/string/1x1/AU';
-import EU from 'country-flag-icons/string/1x1/EU';
-import GB from 'country-flag-icons/string/1x1/GB';
-import JP from 'country-flag-icons/string/1x1/JP';
-import US from 'country-flag-icons/string/1x1/US';
+import { AU, EU, GB, JP, US } from 'country-flag-icons/string/1x1';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
