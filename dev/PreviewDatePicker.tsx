@@ -1,6 +1,22 @@
+
+import { Button } from '@/components/common';
 import { Sheet } from '@/components/layout';
 import type { DatePickerProps } from '@/services/Services';
+import { colors, radii, spacing, typography } from '@/theme';
+import type { CSSProperties } from 'react';
+import { useTranslation } from 'react-i18next';
 
+const INPUT_STYLE: CSSProperties = {
+  padding: spacing.lg,
+  border: `1px solid ${colors.border}`,
+  borderRadius: radii.control,
+  background: colors.background,
+  colorScheme: 'dark',
+  fontFamily: typography.body.fontFamily,
+  fontSize: typography.body.fontSize,
+};
+
+/** The browser's date input, in place of the native picker. */
 export function PreviewDatePicker({
   title,
   value,
@@ -8,6 +24,8 @@ export function PreviewDatePicker({
   onSelect,
   onClose,
 }: DatePickerProps) {
+  const { t } = useTranslation();
+
   return (
     <Sheet title={title} onClose={onClose}>
       <input
@@ -15,8 +33,12 @@ export function PreviewDatePicker({
         aria-label={title}
         defaultValue={value}
         min={minimumDate}
-        onChange={(event) => onSelect(event.target.value)}
+        onChange={({ target }) => {
+          if (target.value) onSelect(target.value);
+        }}
+        style={INPUT_STYLE}
       />
+      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ export type TitleProgress = Schemas['TitleProgress'];
 export type Analysis = Schemas['AnalysisResponse'];
 export type AnalysisScores = Schemas['AnalysisScores'];
 export type AnalysisFigures = Schemas['AnalysisFigures'];
+export type TradingStyle = NonNullable<Analysis['style']>;
 
 export function getProfile(userId: string): Promise<Profile> {
   return sendRequest('get', '/profiles/{profile_id}', { path: { profile_id: userId } });
