@@ -12,9 +12,15 @@ interface LessonProgress {
   visibleLineCounts: Partial<Record<string, number>>;
   /** A sent mark is kept, because lessons cached before it was sent still have `is_read` false. */
   readMarks: Partial<Record<string, ReadMarkStatus>>;
+  /** The titles that read marks have earned and the app has not yet presented. */
+  unseenTitleCodes: string[];
 }
 
-const EMPTY_PROGRESS: LessonProgress = { visibleLineCounts: {}, readMarks: {} };
+const EMPTY_PROGRESS: LessonProgress = {
+  visibleLineCounts: {},
+  readMarks: {},
+  unseenTitleCodes: [],
+};
 
 export const useLessonProgressStore = create(
   persist(() => EMPTY_PROGRESS, {
@@ -36,4 +42,14 @@ export function saveReadMark(lessonId: string, status: ReadMarkStatus): void {
   useLessonProgressStore.setState(({ readMarks }) => ({
     readMarks: { ...readMarks, [lessonId]: status },
   }));
+}
+
+export function addUnseenTitles(titleCodes: string[]): void {
+  useLessonProgressStore.setState(({ unseenTitleCodes }) => ({
+    unseenTitleCodes: [...unseenTitleCodes, ...titleCodes],
+  }));
+}
+
+export function clearUnseenTitles(): void {
+  useLessonProgressStore.setState({ unseenTitleCodes: [] });
 }
