@@ -9,6 +9,7 @@ import type { Pair } from '@/api/pairs';
 import type { Order } from '@/api/predictions';
 import { Button, Column, Notice } from '@/components/common';
 import { Sheet } from '@/components/layout';
+import { EventWarning } from '@/components/news/EventWarning';
 import { DIRECTION_COLORS } from '@/components/trading/DirectionChip';
 import { useStamina } from '@/hooks/account/useStamina';
 import { useOpenPrediction } from '@/hooks/trading/useOrders';
@@ -66,6 +67,7 @@ export function ConfirmOrderSheet({ order, pair, account, onClose }: ConfirmOrde
   return (
     <Sheet onClose={onClose} isDismissible={!isSent}>
       <OrderSummary order={order} pair={pair} />
+      <EventWarning pairCode={pair.code} />
       {pair.price !== initialPrice && !isSent && (
         <Notice
           icon="swap-vertical"
