@@ -13,6 +13,7 @@ from pipkin.accounts.errors import (
 )
 from pipkin.accounts.models import Profile
 from pipkin.accounts.rules import Stamina, get_nickname_key, regenerate_stamina
+from pipkin.auth.errors import UnauthorizedError
 from pipkin.auth.models import User
 
 
@@ -20,6 +21,12 @@ async def create_profile(
     session: AsyncSession, *, user_id: UUID, nickname: str, now: datetime
 ) -> None:
     """Create the user's profile. Repeating the call with the same `nickname` changes nothing."""
+    # This update comes first, because its row lock excludes a concurrent account deletion.
+    updated_user_id = await session.scalar(
+        update(User).where(User.id == user_id).values(has_profile=True).returning(User.id)
+    )
+    if updated_user_id is None:
+        raise UnauthorizedError
     await session.execute(
         insert(Profile)
         .values(
@@ -36,7 +43,6 @@ async def create_profile(
         raise NicknameTakenError
     if profile.nickname != nickname:
         raise ProfileExistsError
-    await session.execute(update(User).where(User.id == user_id).values(has_profile=True))
 
 
 async def get_profile(session: AsyncSession, *, user_id: UUID) -> Profile:

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pipkin.accounts.errors import ProfileNotFoundError
 from pipkin.accounts.models import Profile
+from pipkin.accounts.service import lock_profile
 from pipkin.core.clock import get_week_start
 from pipkin.market.models import Pair
 from pipkin.market.schemas import PricePoint
@@ -114,6 +115,8 @@ async def list_unseen_results(session: AsyncSession, *, user_id: UUID) -> Sequen
 
 
 async def mark_result_seen(session: AsyncSession, *, user_id: UUID, prediction_id: UUID) -> None:
+    # Without the lock, a concurrent account deletion removes the row between read and update.
+    await lock_profile(session, user_id=user_id)
     prediction = await get_prediction(session, user_id=user_id, prediction_id=prediction_id)
     if prediction.status is not PredictionStatus.OPEN:
         prediction.result_seen = True

@@ -77,6 +77,24 @@ async def test_request_during_deletion_of_its_user(
     assert response.status_code == expected_status
 
 
+async def test_marking_a_result_seen_during_deletion_is_not_found(user, send_during_deletion):
+    prediction = await user.close_prediction(await user.open_prediction())
+
+    response = await send_during_deletion(user, user.put(f"/predictions/{prediction['id']}/seen"))
+
+    assert response.status_code == 404
+
+
+async def test_creating_a_profile_during_deletion_is_unauthorized(
+    sign_in_user, send_during_deletion
+):
+    user = await sign_in_user("kumo@example.com")
+
+    response = await send_during_deletion(user, user.post("/account", json={"nickname": "kumo"}))
+
+    assert response.status_code == 401
+
+
 @pytest.mark.parametrize(
     ("action", "expected_status"),
     [("reply", 200), ("like", 200), ("report", 204), ("follow", 404), ("block", 404)],
