@@ -7,6 +7,8 @@ import regex
 from pydantic import AfterValidator
 
 UNSTORABLE_CHARACTER = regex.compile(r"[\x00\p{Surrogate}]")
+# Normalization takes quadratic time on combining marks. No valid field is nearly this long.
+MAX_TYPED_TEXT_LENGTH = 1_000
 
 
 def reject_unstorable_characters(text: str) -> str:
@@ -18,6 +20,8 @@ def reject_unstorable_characters(text: str) -> str:
 
 def normalize_typed_text(text: str) -> str:
     """Fold full-width and other compatibility forms, and trim whitespace."""
+    if len(text) > MAX_TYPED_TEXT_LENGTH:
+        raise ValueError(f"is too long: {len(text)} characters")
     return unicodedata.normalize("NFKC", text).strip()
 
 

@@ -56,6 +56,22 @@ async def test_out_of_range_order_names_the_field(user, field, value):
     assert read_invalid_field(await user.send_order(**{field: value})) == field
 
 
+@pytest.mark.parametrize(
+    ("method", "path", "field"),
+    [
+        ("POST", "/auth/request", "email"),
+        ("POST", "/account", "nickname"),
+        ("PUT", "/account/goal", "amount_jpy"),
+    ],
+)
+async def test_oversized_text_is_refused_before_normalization(user, method, path, field):
+    combining_marks = "\u0301\u0316" * 15_000
+
+    response = await user.request(method, path, json={field: combining_marks})
+
+    assert response.json()["message"] == f"{field}: is too long: 30000 characters"
+
+
 @pytest.mark.parametrize("email", ["kumo", "kumo@example.com\r\nBcc: sora@example.com"])
 async def test_invalid_email_is_refused_and_not_echoed(client, email):
     response = await client.post("/auth/request", json={"email": email})
