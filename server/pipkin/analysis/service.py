@@ -1,20 +1,17 @@
-from uuid import UUID
-
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pipkin.accounts.service import get_profile
+from pipkin.accounts.models import Profile
 from pipkin.analysis.rules import MAX_ANALYZED_TRADE_COUNT, SettledTrade, analyze_trades
 from pipkin.analysis.schemas import AnalysisResponse
 from pipkin.market.models import Pair
 from pipkin.trading.models import Prediction, PredictionStatus
 
 
-async def get_analysis(session: AsyncSession, *, user_id: UUID) -> AnalysisResponse:
-    profile = await get_profile(session, user_id=user_id)
+async def get_analysis(session: AsyncSession, *, profile: Profile) -> AnalysisResponse:
     rows = await session.execute(
         select(Prediction.pair_code, Prediction.lots, Prediction.pnl_jpy, Prediction.closed_early)
-        .where(Prediction.user_id == user_id, Prediction.status == PredictionStatus.SETTLED)
+        .where(Prediction.user_id == profile.id, Prediction.status == PredictionStatus.SETTLED)
         .order_by(Prediction.record_index.desc())
         .limit(MAX_ANALYZED_TRADE_COUNT)
     )

@@ -72,6 +72,15 @@ async def test_a_profile_that_blocks_the_viewer_is_not_found(user, viewer, path_
 
 
 @pytest.mark.parametrize("path_suffix", PATH_SUFFIXES)
+async def test_a_suspended_profile_is_not_found(user, viewer, execute_sql, path_suffix):
+    await execute_sql("UPDATE users SET suspended = true WHERE id = :id", id=user.id)
+
+    response = await viewer.get(f"/profiles/{user.id}{path_suffix}")
+
+    assert read_error(response) == (404, "profile_not_found")
+
+
+@pytest.mark.parametrize("path_suffix", PATH_SUFFIXES)
 async def test_an_unknown_profile_is_not_found(viewer, path_suffix):
     response = await viewer.get(f"/profiles/{uuid4()}{path_suffix}")
 

@@ -1,13 +1,8 @@
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
-from pipkin.accounts import service as accounts
-from pipkin.accounts.errors import ProfileNotFoundError
-from pipkin.accounts.models import Profile
 from pipkin.auth.dependencies import CurrentUserId
-from pipkin.community.visibility import build_block_condition
+from pipkin.community.dependencies import VisibleProfile
 from pipkin.core.dependencies import DatabaseSession, RequestTime
 from pipkin.core.pagination import IntegerCursor, Page
 from pipkin.profiles.public import asset_history, real_costs, service, titles
@@ -21,19 +16,6 @@ from pipkin.trading import records
 from pipkin.trading.schemas import RecordEntry
 
 router = APIRouter(tags=["profiles"])
-
-
-async def get_visible_profile(
-    profile_id: UUID, user_id: CurrentUserId, session: DatabaseSession
-) -> Profile:
-    blocks_viewer = build_block_condition(blocker_id=profile_id, blocked_id=user_id)
-    if await session.scalar(blocks_viewer.select()):
-        raise ProfileNotFoundError
-    return await accounts.get_profile(session, user_id=profile_id)
-
-
-VisibleProfile = Annotated[Profile, Depends(get_visible_profile)]
-"""The profile in the path. To a viewer whom it blocks, it does not exist."""
 
 
 @router.get("/profiles/{profile_id}")
