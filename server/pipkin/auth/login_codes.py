@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pipkin.auth import rules
 from pipkin.auth.errors import ExpiredCodeError, IncorrectCodeError
 from pipkin.auth.models import LoginCode
-from pipkin.core.rate_limits import enforce_rate_limits
+from pipkin.core.rate_limits import delete_hit, enforce_rate_limits
 
 
 async def issue_login_code(
@@ -23,7 +23,7 @@ async def issue_login_code(
         session, key=f"login-ip:{ip_address}", limits=rules.IP_ADDRESS_RATE_LIMITS, now=now
     )
     await enforce_rate_limits(
-        session, key=f"login-email:{email}", limits=rules.EMAIL_RATE_LIMITS, now=now
+        session, key=_get_rate_limit_key(email), limits=rules.EMAIL_RATE_LIMITS, now=now
     )
     code = str(secrets.randbelow(10**rules.CODE_LENGTH)).zfill(rules.CODE_LENGTH)
     values = {
@@ -37,6 +37,20 @@ async def issue_login_code(
         .on_conflict_do_update(index_elements=[LoginCode.email], set_=values)
     )
     return code
+
+
+async def revoke_login_code(session: AsyncSession, *, email: str, issued_at: datetime) -> None:
+    """Delete an undelivered code, and stop counting it toward the rate limits of `email`.
+
+    A code with a failed attempt still counts, or an SMTP outage would allow unlimited guesses.
+    """
+    revoked_email = await session.scalar(
+        delete(LoginCode)
+        .filter_by(email=email, expires_at=issued_at + rules.CODE_LIFETIME, failed_attempt_count=0)
+        .returning(LoginCode.email)
+    )
+    if revoked_email is not None:
+        await delete_hit(session, key=_get_rate_limit_key(email), at=issued_at)
 
 
 async def consume_login_code(
@@ -61,3 +75,7 @@ async def consume_login_code(
 
 async def delete_expired_login_codes(session: AsyncSession, *, now: datetime) -> None:
     await session.execute(delete(LoginCode).where(LoginCode.expires_at <= now))
+
+
+def _get_rate_limit_key(email: str) -> str:
+    return f"login-email:{email}"

@@ -2,7 +2,7 @@ from fastapi import APIRouter, Request, Response
 
 from pipkin.auth import login_codes, service
 from pipkin.auth.dependencies import CurrentIdentity
-from pipkin.auth.errors import IncorrectCodeError
+from pipkin.auth.errors import IncorrectCodeError, MailUnavailableError
 from pipkin.auth.mailer import Mailer
 from pipkin.auth.rules import CODE_RESEND_INTERVAL
 from pipkin.auth.schemas import (
@@ -31,7 +31,12 @@ async def request_login_code(
         code = await login_codes.issue_login_code(
             session, email=body.email, ip_address=ip_address, now=now
         )
-    await mailer.send_login_code(email=body.email, code=code, language=language)
+    try:
+        await mailer.send_login_code(email=body.email, code=code, language=language)
+    except MailUnavailableError:
+        async with session_factory.begin() as session:
+            await login_codes.revoke_login_code(session, email=body.email, issued_at=now)
+        raise
     return LoginCodeResponse(resend_after_seconds=CODE_RESEND_INTERVAL.seconds)
 
 

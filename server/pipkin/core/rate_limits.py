@@ -48,7 +48,7 @@ async def enforce_rate_limits(
     session: AsyncSession, *, key: str, limits: Sequence[RateLimit], now: datetime
 ) -> None:
     """Count one request for `key`, or raise `RateLimitedError` if it exceeds any of `limits`."""
-    key_hash = int.from_bytes(hashlib.sha256(key.encode()).digest()[:8], signed=True)
+    key_hash = _hash_key(key)
     await session.execute(select(func.pg_advisory_xact_lock(key_hash)))
     hit_times = list(
         await session.scalars(
@@ -67,5 +67,14 @@ async def enforce_rate_limits(
     await session.execute(insert(RateLimitHit).values(key_hash=key_hash, at=now))
 
 
+async def delete_hit(session: AsyncSession, *, key: str, at: datetime) -> None:
+    """Stop counting the request that was made for `key` at the time `at`."""
+    await session.execute(delete(RateLimitHit).filter_by(key_hash=_hash_key(key), at=at))
+
+
 async def delete_expired_hits(session: AsyncSession, *, now: datetime) -> None:
     await session.execute(delete(RateLimitHit).where(RateLimitHit.at < now - HIT_RETENTION))
+
+
+def _hash_key(key: str) -> int:
+    return int.from_bytes(hashlib.sha256(key.encode()).digest()[:8], signed=True)

@@ -71,6 +71,34 @@ async def test_mail_failure_is_reported(client, mailer):
     assert read_error(await request_code(client)) == (503, "mail_unavailable")
 
 
+async def test_undelivered_codes_do_not_count_toward_the_email_limits(client, mailer):
+    mailer.send_login_code = AsyncMock(side_effect=[*[MailUnavailableError] * 5, None])
+
+    statuses = [(await request_code(client)).status_code for _ in range(6)]
+
+    assert statuses == [503, 503, 503, 503, 503, 200]
+
+
+async def test_undelivered_code_does_not_work(client, mailer):
+    mailer.send_login_code = AsyncMock(side_effect=MailUnavailableError)
+    await request_code(client)
+
+    response = await verify_code(client, mailer.send_login_code.call_args.kwargs["code"])
+
+    assert read_error(response) == (400, "expired_code")
+
+
+async def test_undelivered_code_with_a_failed_attempt_still_counts(client, mailer):
+    async def fail_after_incorrect_attempt(*, email, code, language):
+        await verify_code(client, "111111" if code == "000000" else "000000")
+        raise MailUnavailableError
+
+    mailer.send_login_code = fail_after_incorrect_attempt
+    await request_code(client)
+
+    assert read_error(await request_code(client)) == (429, "rate_limited")
+
+
 async def test_code_works_once(client, code):
     responses = await asyncio.gather(verify_code(client, code), verify_code(client, code))
 
