@@ -278,6 +278,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("predictions.status = 'open'"),
     )
     op.create_index(
+        "ix_predictions_settled",
+        "predictions",
+        ["exit_at"],
+        unique=False,
+        postgresql_include=["user_id", "pnl_jpy"],
+        postgresql_where=sa.text("predictions.status = 'settled'"),
+    )
+    op.create_index(
         "ix_predictions_unseen",
         "predictions",
         ["user_id", "record_index"],

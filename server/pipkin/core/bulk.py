@@ -1,16 +1,32 @@
-"""Writes many rows with one statement and one JSON parameter."""
+"""Selects or writes many rows with one statement and one JSON parameter."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
+from typing import Any
+from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import JSON, TableValuedAlias, Text, cast, column, func, literal, select, update
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    TableValuedAlias,
+    Text,
+    cast,
+    column,
+    func,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from pipkin.core.database import Base
 
 Rows = Sequence[Mapping[str, object]]
 """At least one row. All rows have the same column names."""
+
+JSON_SERIALIZER = TypeAdapter(object)
 
 
 def build_bulk_insert(model: type[Base], rows: Rows) -> Insert:
@@ -30,7 +46,19 @@ async def update_rows(session: AsyncSession, model: type[Base], rows: Rows) -> N
     )
 
 
+def build_membership_condition(
+    attribute: InstrumentedAttribute[UUID], ids: Iterable[UUID]
+) -> ColumnElement[bool]:
+    """Return `attribute IN ids`. For a long parameter list, PostgreSQL would scan the table."""
+    id_text = func.json_array_elements_text(_build_json_parameter(list(ids))).column_valued()
+    return attribute.in_(select(cast(id_text, attribute.type)))
+
+
 def _build_row_source(model: type[Base], rows: Rows) -> TableValuedAlias:
     columns = [column(name, model.__table__.columns[name].type) for name in rows[0]]
-    rows_json = cast(literal(to_json(rows).decode(), Text), JSON)
+    rows_json = _build_json_parameter(rows)
     return func.json_to_recordset(rows_json).table_valued(*columns).render_derived(with_types=True)
+
+
+def _build_json_parameter(value: object) -> ColumnElement[Any]:
+    return cast(literal(JSON_SERIALIZER.dump_json(value).decode(), Text), JSON)

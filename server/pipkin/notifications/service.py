@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pipkin.accounts.service import lock_profile
-from pipkin.core.bulk import build_bulk_insert
+from pipkin.core.bulk import build_bulk_insert, build_membership_condition
 from pipkin.core.events import Envelope, publish_events
 from pipkin.notifications.models import Notification, NotificationKind, NotificationOptOut
 from pipkin.notifications.schemas import NotificationSettingsResponse, NotifyEvent
@@ -30,11 +30,12 @@ async def send_notifications(
     now: datetime,
 ) -> None:
     """Store and publish `notifications`, except repeats and those whose user opted out."""
+    user_ids = [notification.user_id for notification in notifications]
     opted_out_user_ids = set(
         await session.scalars(
             select(NotificationOptOut.user_id).where(
                 NotificationOptOut.kind == kind,
-                NotificationOptOut.user_id.in_([entry.user_id for entry in notifications]),
+                build_membership_condition(NotificationOptOut.user_id, user_ids),
             )
         )
     )

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pipkin.accounts.models import Profile
 from pipkin.core.clock import get_week_start
 from pipkin.market.service import list_latest_ticks
-from pipkin.trading.models import IS_OPEN, Prediction, PredictionStatus
+from pipkin.trading.models import IS_OPEN, IS_SETTLED, Prediction
 from pipkin.trading.rules import calculate_pnl, calculate_price_gain
 
 # Open predictions that agree in these columns have the same unrealized P/L.
@@ -26,8 +26,7 @@ def select_weekly_pnl(now: datetime) -> Subquery:
     """Users with no settled prediction in the week of `now` have no row."""
     return _sum_by_user(
         select(Prediction.user_id, Prediction.pnl_jpy.label("amount_jpy"))
-        .where(Prediction.status == PredictionStatus.SETTLED)
-        .where(Prediction.exit_at >= get_week_start(now))
+        .where(IS_SETTLED, Prediction.exit_at >= get_week_start(now))
         .subquery()
     )
 

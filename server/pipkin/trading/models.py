@@ -21,6 +21,7 @@ class PredictionStatus(StrEnum):
 
 # Literal SQL: a prepared statement with a parameter here could not use the partial indexes.
 IS_OPEN = text("predictions.status = 'open'")
+IS_SETTLED = text("predictions.status = 'settled'")
 IS_UNSEEN_RESULT = text("predictions.status <> 'open' AND NOT predictions.result_seen")
 
 
@@ -34,6 +35,12 @@ class Prediction(Base):
         Index(None, "user_id", "exit_at"),
         Index("ix_predictions_open", "user_id", postgresql_where=IS_OPEN),
         Index("ix_predictions_due", "settles_at", "entry_at", postgresql_where=IS_OPEN),
+        Index(
+            "ix_predictions_settled",
+            "exit_at",
+            postgresql_include=["user_id", "pnl_jpy"],
+            postgresql_where=IS_SETTLED,
+        ),
         Index(
             "ix_predictions_unseen", "user_id", "record_index", postgresql_where=IS_UNSEEN_RESULT
         ),

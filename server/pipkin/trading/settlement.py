@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pipkin.accounts.models import Profile
-from pipkin.core.bulk import update_rows
+from pipkin.core.bulk import build_membership_condition, update_rows
 from pipkin.core.database import Base, SessionFactory
 from pipkin.core.events import Envelope, publish_events
 from pipkin.market.models import Pair
@@ -90,7 +90,7 @@ async def _lock_profiles(session: AsyncSession, user_ids: set[UUID]) -> dict[UUI
     """Take the lock of `lock_profile` on each profile, in id order to prevent deadlocks."""
     rows = await session.execute(
         select(*_get_columns(Profile, ProfileState))
-        .where(Profile.id.in_(user_ids))
+        .where(build_membership_condition(Profile.id, user_ids))
         .order_by(Profile.id)
         .with_for_update(key_share=True)
     )
@@ -99,7 +99,9 @@ async def _lock_profiles(session: AsyncSession, user_ids: set[UUID]) -> dict[UUI
 
 async def _read_records(session: AsyncSession, user_ids: set[UUID]) -> dict[UUID, RecordState]:
     rows = await session.execute(
-        select(*_get_columns(TradeRecord, RecordState)).where(TradeRecord.user_id.in_(user_ids))
+        select(*_get_columns(TradeRecord, RecordState)).where(
+            build_membership_condition(TradeRecord.user_id, user_ids)
+        )
     )
     return {row.user_id: RecordState(*row) for row in rows}
 
@@ -110,7 +112,7 @@ async def _read_open_predictions(
     prediction_ids = [prediction_exit.prediction_id for prediction_exit in exits]
     rows = await session.execute(
         select(*_get_columns(Prediction, OpenPrediction)).where(
-            Prediction.id.in_(prediction_ids), IS_OPEN
+            build_membership_condition(Prediction.id, prediction_ids), IS_OPEN
         )
     )
     return {row.id: OpenPrediction(*row) for row in rows}
