@@ -51,6 +51,9 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer, price_feed: Pri
     app.state.clock = clock
     app.state.mailer = mailer
     app.state.session_factory = session_factory
+    app.state.autocommit_session_factory = create_session_factory(
+        engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
     app.state.hub = hub
     app.state.minute_job = minute_job
     return app

@@ -16,8 +16,15 @@ from pipkin.core.language import Language, parse_accept_language
 from pipkin.core.settings import Settings
 
 
-async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
-    session_factory: SessionFactory = request.app.state.session_factory
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Run the request in one transaction, except a GET, which saves BEGIN and COMMIT.
+
+    A read loses nothing by that: at READ COMMITTED, each statement has its own snapshot anyway.
+    """
+    state = request.app.state
+    session_factory: SessionFactory = (
+        state.autocommit_session_factory if request.method == "GET" else state.session_factory
+    )
     async with session_factory.begin() as session:
         yield session
 
@@ -37,7 +44,7 @@ async def get_settings(request: Request) -> Settings:
 
 
 # scope="function" commits before the response is sent, so a failed commit is never a 200.
-DatabaseSession = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
 RequestTime = Annotated[datetime, Depends(get_request_time)]
 RequestLanguage = Annotated[Language, Depends(get_request_language)]
 ApplicationSettings = Annotated[Settings, Depends(get_settings)]
