@@ -25,17 +25,17 @@ async def prepare_database(database_url: str) -> None:
         connection = await asyncpg.connect(database_url)
         await connection.close()
     except asyncpg.InvalidCatalogNameError:
-        await _execute_database_command(database_url, "CREATE DATABASE %I")
+        await execute_database_command(database_url, "CREATE DATABASE %I")
     config = Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
     # Alembic's environment starts its own event loop.
     await asyncio.to_thread(command.upgrade, config, "head")
 
 
 async def drop_database(database_url: str) -> None:
-    await _execute_database_command(database_url, "DROP DATABASE IF EXISTS %I WITH (FORCE)")
+    await execute_database_command(database_url, "DROP DATABASE IF EXISTS %I WITH (FORCE)")
 
 
-async def _execute_database_command(database_url: str, template: str) -> None:
+async def execute_database_command(database_url: str, template: str) -> None:
     """Run `template`, with the database's quoted name for `%I`, from the maintenance database."""
     connection = await asyncpg.connect(_replace_database_name(database_url, "postgres"))
     try:

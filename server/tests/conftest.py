@@ -14,7 +14,7 @@ from sqlalchemy import text, update
 
 from dev.app import create_dev_settings
 from dev.controls import MarketControls
-from dev.database import drop_database, get_database_url, prepare_database
+from dev.database import drop_database, execute_database_command, get_database_url, prepare_database
 from dev.price_feeds import PausableFeed
 from pipkin.accounts.models import Profile
 from pipkin.app import create_app, create_server
@@ -33,6 +33,7 @@ from tests.support.waiting import wait_until
 async def database_url():
     url = get_database_url(f"pipkin_test_{uuid4().hex}")
     await prepare_database(url)
+    await execute_database_command(url, "ALTER DATABASE %I SET synchronous_commit = off")
     yield url
     await drop_database(url)
 

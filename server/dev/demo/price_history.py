@@ -12,8 +12,8 @@ from pipkin.core.bulk import build_bulk_insert
 from pipkin.core.clock import list_minutes
 from pipkin.market.models import PriceTick
 from pipkin.market.price_feed import RandomWalkFeed
-from pipkin.market.rules import Prices, get_jpy_conversion_rate
-from pipkin.market.ticks import get_latest_prices
+from pipkin.market.rules import Prices
+from pipkin.market.ticks import build_tick_rows, get_latest_prices
 
 PriceHistory = Mapping[datetime, Prices]
 
@@ -25,26 +25,17 @@ async def fill_price_history(
     history = await _read_price_history(session, start)
     feed = RandomWalkFeed("demo")
     prices = await get_latest_prices(session)
-    rows = []
+    missing_history = {}
     # The walk runs backward, so that the history leads up to the ticks that are already stored.
     for minute in reversed(list_minutes(start, end)):
         if minute in history:
             prices = history[minute]
             continue
         prices = feed.get_prices(minute=minute, previous_prices=prices, event_multipliers={})
-        history[minute] = prices
-        rows += [
-            {
-                "pair_code": pair_code,
-                "at": minute,
-                "price": price,
-                "jpy_conversion_rate": get_jpy_conversion_rate(pair_code, prices),
-            }
-            for pair_code, price in prices.items()
-        ]
-    if rows:
-        await session.execute(build_bulk_insert(PriceTick, rows[::-1]))
-    return history
+        missing_history[minute] = prices
+    if missing_history:
+        await session.execute(build_bulk_insert(PriceTick, build_tick_rows(missing_history)[::-1]))
+    return history | missing_history
 
 
 async def _read_price_history(session: AsyncSession, start: datetime) -> dict[datetime, Prices]:

@@ -14,7 +14,7 @@ from pipkin.core.clock import get_jst_date, list_minutes
 from pipkin.trading.outcomes import ProfileState, RecordState
 from pipkin.trading.rules import PREDICTION_DURATION, Direction, get_settlement_time
 
-DEMO_DURATION = timedelta(weeks=3)
+DEMO_DURATION = timedelta(weeks=2)
 SLOT_DURATION = timedelta(minutes=80)
 MAX_ENTRY_DELAY = timedelta(minutes=18)
 
@@ -29,18 +29,19 @@ def simulate_random_account(
 ) -> SimulatedAccount:
     random = Random(user_id.int)
     account = _create_account(market, user_id, now - DEMO_DURATION * random.triangular(0.1, 1, 1))
-    trade_probability = random.betavariate(1, 3.5)
+    trade_probability = random.betavariate(1, 2.5)
     win_probability = random.uniform(0.4, 0.62)
     early_close_probability = random.betavariate(1, 2)
     max_lots = random.choice((1, 2, 5, 5, 10, 10))
-    pairs = market.pairs[: random.randint(1, 2 * len(market.pairs))]
+    max_pair_count = random.randint(1, 2 * len(market.pairs))
     if random.random() < 0.5:
         account.profile.goal_amount = random.choice((1_050_000, 1_100_000, 1_200_000, 1_500_000))
         account.profile.goal_date = get_jst_date(now) + timedelta(days=random.randint(-1, 60))
 
     def choose_order(entry_at: datetime, exit_at: datetime) -> Order:
-        orders = account.list_allowed_orders(entry_at, exit_at)
-        orders = [order for order in orders if order.lots <= max_lots and order.pair in pairs]
+        pair = random.choice(account.list_unlocked_pairs()[:max_pair_count])
+        orders = account.list_affordable_orders([pair], entry_at, exit_at)
+        orders = [order for order in orders if order.lots <= max_lots]
         return random.choices(orders, weights=[order.lots for order in orders])[0]
 
     for entry_at in _list_entry_times(account.created_at, now, random):
@@ -68,9 +69,8 @@ def simulate_mid_level_account(
     for entry_at, is_win in zip(entry_times, win_flags, strict=True):
         exit_at = _choose_exit_time(entry_at, early_close_probability=0.2, random=random)
         lots = random.choice((1, 2, 5, 5) if is_win else (1, 2))
-        orders = [
-            order for order in account.list_allowed_orders(entry_at, exit_at) if order.lots == lots
-        ]
+        orders = account.list_affordable_orders(account.list_unlocked_pairs(), entry_at, exit_at)
+        orders = [order for order in orders if order.lots == lots]
         nonzero_orders = [order for order in orders if market.calculate_up_pnl(order) != 0]
         account.settle_order(random.choice(nonzero_orders or orders), is_win=is_win)
 
@@ -96,9 +96,12 @@ def simulate_bankrupt_account(
     random = Random(user_id.int)
     for entry_at in _list_entry_times(account.created_at, final_order.entry_at, random):
         max_loss_jpy = account.profile.cash_jpy - min_cash_jpy
+        pairs = account.list_unlocked_pairs()
         orders = [
             order
-            for order in account.list_allowed_orders(entry_at, get_settlement_time(entry_at))
+            for order in account.list_affordable_orders(
+                pairs, entry_at, get_settlement_time(entry_at)
+            )
             if 0 < abs(market.calculate_up_pnl(order)) <= max_loss_jpy
         ]
         if orders:

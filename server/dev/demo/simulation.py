@@ -84,13 +84,15 @@ class SimulatedAccount:
     results: list[SimulatedResult] = field(default_factory=list)
     open_prediction: SimulatedPrediction | None = None
 
-    def list_allowed_orders(self, entry_at: datetime, exit_at: datetime) -> list[Order]:
-        """Return the orders that level and cash allow while no prediction is open."""
+    def list_unlocked_pairs(self) -> list[Pair]:
+        return [pair for pair in self.market.pairs if pair.unlock_level <= self.profile.level]
+
+    def list_affordable_orders(
+        self, pairs: Sequence[Pair], entry_at: datetime, exit_at: datetime
+    ) -> list[Order]:
+        """Return the orders on `pairs` that cash allows while no prediction is open."""
         orders = [
-            Order(pair, lots, entry_at, exit_at)
-            for pair in self.market.pairs
-            if pair.unlock_level <= self.profile.level
-            for lots in get_args(LotCount)
+            Order(pair, lots, entry_at, exit_at) for pair in pairs for lots in get_args(LotCount)
         ]
         cash_jpy = self.profile.cash_jpy
         return [order for order in orders if self.market.calculate_margin(order) <= cash_jpy]

@@ -24,6 +24,7 @@ LatestTick = aliased(
 )
 """The newest tick of each `Pair` row that it is joined to."""
 
+LATEST_TICKS_QUERY = select(Pair, LatestTick).join_from(Pair, LatestTick, true())
 PRICE_POINT_JSON = func.json_build_object("price", cast(PriceTick.price, Text), "at", PriceTick.at)
 ACTIVE_PAIRS_QUERY = (
     select(
@@ -52,7 +53,7 @@ async def get_active_pair(session: AsyncSession, *, pair_code: str) -> Pair:
 
 async def list_latest_ticks(session: AsyncSession) -> list[tuple[Pair, PriceTick]]:
     """Return every pair that has a tick, inactive ones included, with its newest tick."""
-    rows = await session.execute(select(Pair, LatestTick).join_from(Pair, LatestTick, true()))
+    rows = await session.execute(LATEST_TICKS_QUERY)
     return [(pair, tick) for pair, tick in rows]
 
 

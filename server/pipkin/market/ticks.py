@@ -3,9 +3,9 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 
-from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pipkin.core.bulk import Rows, build_bulk_insert
 from pipkin.core.events import Envelope, publish_events
 from pipkin.market.models import PriceTick
 from pipkin.market.price_feed import EventMultipliers, PriceFeed
@@ -50,29 +50,26 @@ async def generate_ticks(
 async def store_ticks(
     session: AsyncSession, *, prices_by_minute: Mapping[datetime, Prices]
 ) -> None:
+    await session.execute(build_bulk_insert(PriceTick, build_tick_rows(prices_by_minute)))
+    latest_minute = max(prices_by_minute)
     events = [
-        TickEvent(
-            pair=pair_code,
-            price=price,
-            at=minute,
-            jpy_conversion_rate=get_jpy_conversion_rate(pair_code, prices),
-        )
+        TickEvent.model_validate({"pair": row["pair_code"], **row})
+        for row in build_tick_rows({latest_minute: prices_by_minute[latest_minute]})
+    ]
+    await publish_events(
+        session,
+        (Envelope(event_json=event.model_dump_json(), pair_code=event.pair) for event in events),
+    )
+
+
+def build_tick_rows(prices_by_minute: Mapping[datetime, Prices]) -> Rows:
+    return [
+        {
+            "pair_code": pair_code,
+            "at": minute,
+            "price": price,
+            "jpy_conversion_rate": get_jpy_conversion_rate(pair_code, prices),
+        }
         for minute, prices in prices_by_minute.items()
         for pair_code, price in prices.items()
     ]
-    await session.execute(
-        insert(PriceTick),
-        [
-            {"pair_code": event.pair, **event.model_dump(exclude={"type", "pair"})}
-            for event in events
-        ],
-    )
-    latest_minute = max(prices_by_minute)
-    await publish_events(
-        session,
-        (
-            Envelope(event_json=event.model_dump_json(), pair_code=event.pair)
-            for event in events
-            if event.at == latest_minute
-        ),
-    )

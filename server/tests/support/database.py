@@ -1,20 +1,39 @@
 from contextlib import asynccontextmanager
 
-from sqlalchemy import text, update
+from sqlalchemy import text
 
+from pipkin.core.bulk import build_bulk_insert
+from pipkin.core.clock import floor_to_minute, list_minutes
 from pipkin.core.database import Base
-from pipkin.market.models import Pair
+from pipkin.market.models import PriceTick
+from pipkin.market.rules import HISTORY_DURATION
+from pipkin.market.ticks import build_tick_rows
+from tests.support.stand_ins import START_PRICES, START_TIME
 from tests.support.waiting import wait_until
+
+INSERT_INITIAL_TICKS = build_bulk_insert(
+    PriceTick,
+    build_tick_rows(
+        dict.fromkeys(
+            list_minutes(floor_to_minute(START_TIME) - HISTORY_DURATION, START_TIME), START_PRICES
+        )
+    ),
+)
 
 
 async def reset_database(app):
-    """Leave only the pairs and what the first run of the minute job creates."""
+    """Leave only the pairs and the hour of ticks that ends at `START_TIME`."""
+    deletions = "".join(
+        f"DELETE FROM {table.name};"
+        for table in reversed(Base.metadata.sorted_tables)
+        if table.name != "pairs"
+    )
     async with app.state.session_factory.begin() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            if table is not Pair.__table__:
-                await session.execute(table.delete())
-        await session.execute(update(Pair).values(active=True))
-    await app.state.minute_job.run_steps()
+        # One round trip. TRUNCATE is slower on tables this small.
+        await session.execute(
+            text(f"DO $$ BEGIN {deletions} UPDATE pairs SET active = true WHERE NOT active; END $$")
+        )
+        await session.execute(INSERT_INITIAL_TICKS)
 
 
 @asynccontextmanager
