@@ -210,6 +210,13 @@ def upgrade() -> None:
         op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
     )
     op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
     )
     op.create_table(
@@ -293,7 +300,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("predictions.status <> 'open' AND NOT predictions.result_seen"),
     )
     op.create_index(
-        op.f("ix_predictions_user_id_exit_at"), "predictions", ["user_id", "exit_at"], unique=False
+        op.f("ix_predictions_user_id_exit_at"),
+        "predictions",
+        ["user_id", "exit_at"],
+        unique=False,
+        postgresql_include=["pnl_jpy"],
+        postgresql_where=sa.text("exit_at IS NOT NULL"),
     )
     op.create_table(
         "trade_records",

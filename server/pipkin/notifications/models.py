@@ -24,6 +24,7 @@ class Notification(Base):
             "subject_id", "user_id", "kind", "actor_id", postgresql_nulls_not_distinct=True
         ),
         Index(None, "user_id", "id"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT is_read")),
         Index(None, "actor_id", postgresql_where=text("actor_id IS NOT NULL")),
     )
 

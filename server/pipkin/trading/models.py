@@ -32,7 +32,14 @@ class Prediction(Base):
         CheckConstraint("(status = 'open') = (record_index IS NULL)", name="ended_in_record"),
         CheckConstraint("(status = 'settled') = (pnl_jpy IS NOT NULL)", name="settled_has_pnl"),
         UniqueConstraint("user_id", "record_index"),
-        Index(None, "user_id", "exit_at"),
+        # The predicate keeps PostgreSQL from choosing this index for queries by `record_index`.
+        Index(
+            None,
+            "user_id",
+            "exit_at",
+            postgresql_include=["pnl_jpy"],
+            postgresql_where=text("exit_at IS NOT NULL"),
+        ),
         Index("ix_predictions_open", "user_id", postgresql_where=IS_OPEN),
         Index("ix_predictions_due", "settles_at", "entry_at", postgresql_where=IS_OPEN),
         Index(
