@@ -16,7 +16,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pipkin.community.models import Follow, Post
-from pipkin.community.post_queries import POST_QUERY, build_post_response
+from pipkin.community.post_queries import POST_QUERY, read_posts
 from pipkin.community.schemas import Feed, PostResponse
 from pipkin.community.visibility import (
     IS_POST_PUBLISHED,
@@ -41,7 +41,7 @@ async def list_posts(
     author_id: UUID | None,
     cursor: int | None,
 ) -> Page[PostResponse]:
-    rows = await session.execute(
+    result = await session.execute(
         build_feed_query(feed, by_pair=pair_code is not None, by_author=author_id is not None),
         {
             "viewer_id": viewer_id,
@@ -50,7 +50,7 @@ async def list_posts(
             "cursor": MAX_SEQUENCE_NUMBER if cursor is None else cursor,
         },
     )
-    return build_page([build_post_response(row) for row in rows], lambda post: post.sequence_number)
+    return build_page(read_posts(result), lambda post: post.sequence_number)
 
 
 @cache

@@ -3,9 +3,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, exists, select
+from sqlalchemy import Result, Select, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import aliased
 
 from pipkin.accounts.models import Profile
 from pipkin.community.errors import PostNotFoundError
@@ -22,33 +22,30 @@ IS_LIKED = (
     .scalar_subquery()
     .is_not(None)
 )
+METADATA_COLUMNS = (
+    Post.id,
+    Post.sequence_number,
+    Post.parent_id,
+    Post.like_count,
+    Post.reply_count,
+    Post.hidden,
+    Post.created_at,
+    IS_LIKED.label("is_liked"),
+    (~IS_POST_VISIBLE).label("is_deleted"),
+)
 POST_QUERY: Select[*tuple[Any, ...]] = (
     select(
-        Bundle(
-            "metadata",
-            Post.id,
-            Post.sequence_number,
-            Post.parent_id,
-            Post.like_count,
-            Post.reply_count,
-            Post.hidden,
-            Post.created_at,
-            IS_LIKED.label("is_liked"),
-            (~IS_POST_VISIBLE).label("is_deleted"),
-        ),
+        *METADATA_COLUMNS,
         Post.user_id,
         Post.body,
         Post.pair_code,
-        Post.prediction_id,
-        Bundle("author", Profile.id, Profile.nickname, Profile.level),
-        Bundle(
-            "prediction",
-            Prediction.pair_code,
-            Prediction.direction,
-            Prediction.lots,
-            Prediction.pips,
-            Prediction.pnl_jpy,
-        ),
+        Profile.nickname,
+        Profile.level,
+        Prediction.pair_code.label("prediction_pair_code"),
+        Prediction.direction,
+        Prediction.lots,
+        Prediction.pips,
+        Prediction.pnl_jpy,
     )
     .outerjoin_from(Post, Profile, Profile.id == Post.user_id)
     .outerjoin(Prediction, Prediction.id == Post.prediction_id)
@@ -70,10 +67,10 @@ REPLIES_QUERY = (
 async def get_post(session: AsyncSession, *, viewer_id: UUID, post_id: UUID) -> PostResponse:
     """Return the post, or its placeholder if the viewer may not see it."""
     result = await session.execute(POST_BY_ID_QUERY, {"viewer_id": viewer_id, "post_id": post_id})
-    row = result.first()
-    if row is None:
+    posts = read_posts(result)
+    if not posts:
         raise PostNotFoundError
-    return build_post_response(row)
+    return posts[0]
 
 
 async def list_replies(
@@ -81,21 +78,24 @@ async def list_replies(
 ) -> Page[PostResponse]:
     if not await session.scalar(select(exists().where(Post.id == post_id))):
         raise PostNotFoundError
-    rows = await session.execute(
+    result = await session.execute(
         REPLIES_QUERY, {"viewer_id": viewer_id, "post_id": post_id, "cursor": cursor or 0}
     )
-    return build_page([build_post_response(row) for row in rows], lambda post: post.sequence_number)
+    return build_page(read_posts(result), lambda post: post.sequence_number)
 
 
-def build_post_response(row: Row[*tuple[Any, ...]]) -> PostResponse:
-    """Convert a row of `POST_QUERY`. A post that is not visible keeps only its metadata."""
-    if row.metadata.is_deleted:
-        return PostResponse(**row.metadata._asdict())
-    return PostResponse(
-        **row.metadata._asdict(),
-        user_id=row.user_id,
-        author=row.author if row.user_id else None,
-        body=row.body,
-        pair_code=row.pair_code,
-        verified_result=row.prediction if row.prediction_id else None,
-    )
+def read_posts(result: Result[*tuple[Any, ...]]) -> list[PostResponse]:
+    """Convert the rows of `POST_QUERY`."""
+    column_names = list(result.keys())
+    return [_build_post(dict(zip(column_names, row, strict=True))) for row in result.all()]
+
+
+def _build_post(values: dict[str, Any]) -> PostResponse:
+    """A post that is not visible keeps only its metadata. Each schema ignores other columns."""
+    if values["is_deleted"]:
+        values = {column.name: values[column.name] for column in METADATA_COLUMNS}
+    if values.get("user_id"):
+        values["author"] = values | {"id": values["user_id"]}
+    if values.get("prediction_pair_code"):
+        values["verified_result"] = values | {"pair_code": values["prediction_pair_code"]}
+    return PostResponse.model_validate(values)

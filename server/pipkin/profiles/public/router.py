@@ -1,4 +1,3 @@
-
 from fastapi import APIRouter
 
 from pipkin.auth.dependencies import CurrentUserId
