@@ -111,4 +111,5 @@ async def test_config_sends_the_constants_of_the_rules(user):
         "units_per_lot": 10_000,
         "leverage": 25,
         "prediction_duration_seconds": 3600,
+        "max_post_length": 280,
     }
