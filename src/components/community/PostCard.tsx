@@ -62,7 +62,7 @@ function PostMetadata({ post }: { post: Post }) {
   const timeAgo = useServerTime((now) => formatTimeAgo(post.created_at, now));
 
   return (
-    <Text variant="footnote" color="textTertiary">
+    <Text variant="footnote" color="textTertiary" style={styles.metadata}>
       {post.author && `${t('common.level', { level: post.author.level })} · `}
       {timeAgo}
     </Text>
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   header: { paddingRight: spacing.xl, paddingBottom: spacing.xs / 2 },
+  metadata: { flexShrink: 0 },
   result: { marginTop: spacing.sm },
   menuButton: { position: 'absolute', top: 0, right: 0 },
 });

@@ -21,13 +21,14 @@ export function VerifiedResultCard({ result, variant, style }: VerifiedResultCar
     <Card accessible variant={variant} gap="sm" style={[styles.card, style]}>
       {!isCompact && <PairFlags pairCode={result.pair_code} size={22} />}
       <Column grow>
-        <Text variant="caption" weight="semibold">
-          {t('community.result.summary', {
-            pair: result.pair_code,
-            direction: t(`trading.direction.${result.direction}`),
-            lots: t('trading.lots', { count: result.lots }),
-          })}
-        </Text>
+        <Row gap="xs" wrap style={styles.summary}>
+          <Text variant="caption" weight="semibold">
+            {result.pair_code} {t(`trading.direction.${result.direction}`)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('trading.lots', { count: result.lots })}
+          </Text>
+        </Row>
         <Row gap="xs">
           <Icon name="shield-checkmark" color="primary" size={12} />
           <Text variant="footnote" color="textSecondary" shrink>
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.control,
   },
+  summary: { rowGap: 0 },
 });

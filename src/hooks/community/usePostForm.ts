@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useField, useForm } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -78,8 +78,9 @@ export function usePostForm({
       });
     },
   });
-  const values = useStore(form.store, (state) => state.values);
-  const validation = validatePostBody(values.body, maxLength);
+  const bodyField = useField({ form, name: 'body' });
+  const pairField = useField({ form, name: 'pairCode' });
+  const validation = validatePostBody(bodyField.state.value, maxLength);
 
   function getFormError(): string | undefined {
     if (validation.status === 'tooLong') {
@@ -93,14 +94,15 @@ export function usePostForm({
   }
 
   return {
-    ...values,
+    body: bodyField.state.value,
+    pairCode: pairField.state.value,
     validation,
     errorMessage: getFormError(),
     canSubmit: isOnline && validation.status === 'valid' && retrySeconds === 0,
     isSending: creation.isPending,
     isSent: creation.isSuccess,
-    setBody: (body) => form.setFieldValue('body', body),
-    setPairCode: (code) => form.setFieldValue('pairCode', code),
+    setBody: bodyField.handleChange,
+    setPairCode: pairField.handleChange,
     submitPost: () => form.handleSubmit(),
     discardDraft: () => removeDraft(draftKey),
   };
