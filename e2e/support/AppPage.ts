@@ -77,6 +77,9 @@ export class AppPage {
     );
     // A phone has the app's own files without a network.
     await this.page.route('/**', async (route) => route.fulfill({ response: await route.fetch() }));
+    // Chromium treats a fulfilled page as public, so it needs this to reach the dev server again.
+    const { origin } = new URL(this.page.url());
+    await this.page.context().grantPermissions(['local-network-access'], { origin });
     await this.setOffline(true);
     await this.page.goto('/');
   }
