@@ -50,7 +50,9 @@ function Link({ label, url }: { label: string; url: string }) {
   const { t } = useTranslation();
 
   function openLink(): void {
-    openBrowserAsync(url).catch(() => showToast(t('news.article.linkFailed'), 'error'));
+    openBrowserAsync(url, { toolbarColor: colors.surface, controlsColor: colors.primary }).catch(
+      () => showToast(t('news.article.linkFailed'), 'error'),
+    );
   }
 
   return (

@@ -16,8 +16,8 @@ async function openConfirmSheet(events: EconomicEvent[] = []) {
 
 describe('the event warning of an order at 9:41', () => {
   test.each([
-    ['09:27', 'Policy rate at 9:27 may move this pair'],
-    ['10:41', 'Policy rate at 10:41 may move this pair'],
+    ['09:27', '“Policy rate” at 9:27 may move this pair'],
+    ['10:41', '“Policy rate” at 10:41 may move this pair'],
   ])('names an event at %s', async (time, expectedMessage) => {
     await openConfirmSheet([buildEconomicEvent({ at: `2027-01-06T${time}:00+09:00` })]);
 
@@ -40,7 +40,7 @@ describe('the event warning of an order at 9:41', () => {
       buildEconomicEvent({ id: 'event-2', name: 'Payrolls', currency: 'USD' }),
     ]);
 
-    expect(screen.getByText('Payrolls at 10:00 may move this pair')).toBeOnTheScreen();
+    expect(screen.getByText('“Payrolls” at 10:00 may move this pair')).toBeOnTheScreen();
   });
 });
 
