@@ -20,7 +20,7 @@ export function GoRealScreen() {
           {t('goReal.headline')}
         </Text>
         <ComparisonTable />
-        <QueryContent query={estimateQuery} skeleton={<Skeleton height={220} />}>
+        <QueryContent query={estimateQuery} skeleton={<Skeleton height={180} />}>
           {(estimate) => <RealCostCard estimate={estimate} />}
         </QueryContent>
         <UnreadLessonsCard />

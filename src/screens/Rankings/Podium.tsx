@@ -77,6 +77,7 @@ function EntryColumn({ kind, entry }: EntryProps) {
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.amount}
         />
       </View>
       <PodiumStep rank={entry.rank} color={color} />
@@ -126,8 +127,9 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: getTint('textTertiary', 0.4),
   },
+  caption: { alignSelf: 'stretch' },
   // A long amount may use the gap between the columns.
-  caption: { alignSelf: 'stretch', marginHorizontal: -spacing.xs },
+  amount: { marginHorizontal: -spacing.xs },
   step: {
     alignSelf: 'stretch',
     paddingTop: spacing.xs,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Column, Row, Text } from '@/components/common';
+import { Avatar, Column, Text } from '@/components/common';
 import { useCurrentUserId } from '@/hooks/account/useAccount';
 import { useIsCompact } from '@/hooks/app/useIsCompact';
 import { sizes, spacing } from '@/theme';
@@ -14,7 +14,6 @@ export function RankingRow({ kind, entry }: EntryProps) {
   const isCompact = useIsCompact();
   const isCurrentUser = useCurrentUserId() === entry.user_id;
   const detailColor = isCurrentUser ? 'primary' : 'textSecondary';
-  const NameContainer = isCompact ? Column : Row;
 
   return (
     <EntryButton kind={kind} entry={entry} style={styles.row}>
@@ -22,14 +21,14 @@ export function RankingRow({ kind, entry }: EntryProps) {
         {formatNumber(entry.rank)}
       </Text>
       <Avatar userId={entry.user_id} nickname={entry.nickname} size={34} />
-      <NameContainer grow>
-        <Text weight="semibold" numberOfLines={1} shrink>
+      <Column grow>
+        <Text weight="semibold" numberOfLines={1}>
           {entry.nickname}
         </Text>
-        <Text variant="footnote" color={detailColor} style={styles.level}>
+        <Text variant="footnote" color={detailColor} numberOfLines={1}>
           {t(isCurrentUser ? 'rankings.ownLevel' : 'common.level', { level: entry.level })}
         </Text>
-      </NameContainer>
+      </Column>
       <EntryAmount kind={kind} entry={entry} variant={isCompact ? 'caption' : 'body'} />
     </EntryButton>
   );
@@ -44,5 +43,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   rank: { minWidth: 30 },
-  level: { flexShrink: 0 },
 });
