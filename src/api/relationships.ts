@@ -1,4 +1,5 @@
 import { sendRequest } from './client';
+import { parseIntegerCursor } from './cursors';
 import type { Page, Schemas } from './types';
 
 export type ProfileListItem = Schemas['ProfileListItem'];
@@ -46,8 +47,4 @@ export async function listFollowSuggestions(): Promise<Page<FollowSuggestion>> {
     ...page,
     items: page.items.map((entry) => ({ ...entry, id: entry.user_id, is_following: false })),
   };
-}
-
-function parseIntegerCursor(cursor: string | null): number | null {
-  return cursor === null ? null : Number(cursor);
 }

@@ -1,12 +1,11 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
+import type { Profile } from '@/api/profiles';
 import type { ProfileListItem } from '@/api/relationships';
-import type { Page, Schemas } from '@/api/types';
+import type { Page } from '@/api/types';
 import { getProfileQueryKey } from '@/hooks/account/useAccount';
 
 import { PROFILE_LISTS_QUERY_KEY } from './useProfileLists';
-
-type Profile = Schemas['ProfileResponse'];
 
 export function updateCachedProfile(
   queryClient: QueryClient,

@@ -7,14 +7,15 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { type ProfileListItem, updateBlock } from '@/api/relationships';
-import type { Schemas } from '@/api/types';
+import type { InboxEntry } from '@/api/inbox';
+import type { Post } from '@/api/posts';
 import { getProfileQueryKey, useCurrentUserId } from '@/hooks/account/useAccount';
+import { postKeys } from '@/hooks/community/postCache';
+import { INBOX_QUERY_KEY } from '@/hooks/inbox/useInbox';
 import { showToast } from '@/stores/toast';
 
 import { updateCachedLists, updateCachedProfile, writeFollowState } from './relationshipCache';
 import { BLOCKS_QUERY_KEY, PROFILE_LISTS_QUERY_KEY } from './useProfileLists';
-
-type Post = Schemas['PostResponse'];
 
 interface BlockOptions {
   userId: string;
@@ -37,8 +38,8 @@ export function useBlock({
     mutationFn: (isBlocked) => updateBlock(userId, isBlocked),
     onSuccess: async (_response, isBlocked) => {
       const affectedQueryKeys = [
-        ['posts'],
-        ['inbox'],
+        postKeys.root,
+        INBOX_QUERY_KEY,
         PROFILE_LISTS_QUERY_KEY,
         BLOCKS_QUERY_KEY,
         getProfileQueryKey(userId),
@@ -68,13 +69,13 @@ export function useBlock({
 
 /** Also covers inactive queries, which are persisted and readable offline. */
 function removeUserContent(queryClient: QueryClient, userId: string): void {
-  updateCachedLists<Post>(queryClient, ['posts'], (posts) =>
+  updateCachedLists<Post>(queryClient, postKeys.root, (posts) =>
     posts.filter((post) => post.user_id !== userId),
   );
-  queryClient.setQueriesData<Post>({ queryKey: ['posts'] }, (post) =>
+  queryClient.setQueriesData<Post>({ queryKey: postKeys.root }, (post) =>
     post?.user_id === userId ? redactPost(post) : undefined,
   );
-  updateCachedLists<Schemas['NotificationResponse']>(queryClient, ['inbox'], (notifications) =>
+  updateCachedLists<InboxEntry>(queryClient, INBOX_QUERY_KEY, (notifications) =>
     notifications.filter(
       (notification) => !('actor' in notification && notification.actor.id === userId),
     ),

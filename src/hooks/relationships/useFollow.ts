@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +6,7 @@ import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { updateFollow } from '@/api/relationships';
 import { getProfileQueryKey, useCurrentUserId } from '@/hooks/account/useAccount';
+import { postKeys } from '@/hooks/community/postCache';
 import { useOptimisticToggle } from '@/hooks/settings/useOptimisticToggle';
 import { showToast } from '@/stores/toast';
 
@@ -16,6 +18,7 @@ export function useFollow(userId: string): (isFollowing: boolean) => void {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const currentUserId = useCurrentUserId();
+  const isOnTimeline = useRoute().name === 'Timeline';
   const profileFilters = [userId, currentUserId].map((id) => ({
     queryKey: getProfileQueryKey(id),
     exact: true,
@@ -52,10 +55,16 @@ export function useFollow(userId: string): (isFollowing: boolean) => void {
       // A list that first loaded while the request was in flight may hold the previous state.
       writeFollowState(queryClient, userId, isFollowing);
       for (const filters of profileFilters) void queryClient.invalidateQueries(filters);
-      // Refetching these now would remove the row that was just tapped.
-      for (const queryKey of [PROFILE_LISTS_QUERY_KEY, ['posts', 'following']]) {
-        void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-      }
+      // Refetching a list now would remove the row that was just tapped.
+      void queryClient.invalidateQueries({
+        queryKey: PROFILE_LISTS_QUERY_KEY,
+        refetchType: 'none',
+      });
+      // On the timeline, the feed's first posts would replace the suggestions in the same way.
+      void queryClient.invalidateQueries({
+        queryKey: postKeys.getFeedKey('following'),
+        refetchType: isOnTimeline ? 'none' : 'active',
+      });
     },
   });
 }

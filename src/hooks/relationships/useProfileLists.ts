@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import {
   type FollowRelation,
@@ -21,6 +22,16 @@ export function useFollowList(
   userId: string,
   relation: FollowRelation,
 ): PagedQuery<ProfileListItem> {
+  const queryClient = useQueryClient();
+
+  // A follow on a screen above this one only marks the list as stale.
+  useFocusEffect(
+    useCallback(() => {
+      const queryKey = [...PROFILE_LISTS_QUERY_KEY, relation, userId];
+      void queryClient.refetchQueries({ queryKey, stale: true }, { cancelRefetch: false });
+    }, [queryClient, relation, userId]),
+  );
+
   return usePagedQuery({
     queryKey: [...PROFILE_LISTS_QUERY_KEY, relation, userId],
     getPage: (cursor) => listFollows(userId, relation, cursor),
