@@ -6,9 +6,9 @@ import {
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { type ProfileListItem, updateBlock } from '@/api/relationships';
 import type { InboxEntry } from '@/api/inbox';
 import type { Post } from '@/api/posts';
+import { type ProfileListItem, updateBlock } from '@/api/relationships';
 import { getProfileQueryKey, useCurrentUserId } from '@/hooks/account/useAccount';
 import { postKeys } from '@/hooks/community/postCache';
 import { INBOX_QUERY_KEY } from '@/hooks/inbox/useInbox';
