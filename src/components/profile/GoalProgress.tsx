@@ -65,7 +65,7 @@ export function GoalButton({ goal, totalAssets }: { goal: Goal | null; totalAsse
 }
 
 const styles = StyleSheet.create({
-  progress: { minHeight: sizes.touchTarget },
+  progress: { minHeight: sizes.touchTarget, paddingTop: spacing.sm },
   prompt: {
     minHeight: sizes.touchTarget,
     marginTop: spacing.xs,

@@ -69,11 +69,12 @@ function PredictionRow({ prediction }: { prediction: Prediction }) {
 
 function ResetRow({ reset }: { reset: BalanceReset }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
 
   return (
     <Row accessible style={styles.row}>
       <View style={styles.resetIcon}>
-        <Icon name="refresh" color="warning" size={18} />
+        <Icon name="refresh" color="warning" size={isCompact ? 17 : 26} />
       </View>
       <Column gap="xs" grow>
         <Text weight="semibold">{t('profile.trades.reset')}</Text>
@@ -104,7 +105,6 @@ function EntryDetails({ text, timestamp }: { text: string; timestamp: string }) 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   resetIcon: {
-    marginHorizontal: spacing.xs,
     padding: spacing.sm,
     borderRadius: radii.round,
     backgroundColor: getTint('warning'),

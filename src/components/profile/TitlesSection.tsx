@@ -13,6 +13,7 @@ import {
 } from '@/components/common';
 import { QueryContent } from '@/components/layout';
 import { useConfig } from '@/hooks/app/useConfig';
+import { useIsCompact } from '@/hooks/app/useIsCompact';
 import { useLanguage } from '@/hooks/app/useLanguage';
 import { useServerTime } from '@/hooks/app/useServerTime';
 import { useTitleProgress } from '@/hooks/profile/useProfile';
@@ -53,6 +54,7 @@ export function TitlesSection({ userId }: { userId: string }) {
 function TitleCard({ progress }: { progress: TitleProgress }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isCompact = useIsCompact();
   const { code, value, target, earned_at: earnedAt } = progress;
   const earnedDate = useServerTime((now) => earnedAt && formatDate(earnedAt, now));
   const title = useConfig().titles.find((candidate) => candidate.code === code);
@@ -73,7 +75,7 @@ function TitleCard({ progress }: { progress: TitleProgress }) {
         </Column>
         {earnedDate ? (
           <Text variant="footnote" weight="semibold" color="reward" align="center">
-            {t('profile.titles.earnedOn', { date: earnedDate })}
+            {isCompact ? earnedDate : t('profile.titles.earnedOn', { date: earnedDate })}
           </Text>
         ) : (
           <Column gap="xs">

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, SegmentedControl, TextField } from '@/components/common';
+import { Column, SegmentedControl, Text, TextField } from '@/components/common';
 import { useConfig } from '@/hooks/app/useConfig';
 import { isValidGoalAmount, listGoalPresets, parseYen } from '@/utils/goal';
 import { formatNumber, formatYen } from '@/utils/numberFormat';
@@ -38,12 +38,17 @@ export function AmountField({ value, error, totalAssets, onChange }: AmountField
         }}
       />
       {presetOptions.length > 0 && (
-        <SegmentedControl
-          role="radio"
-          options={presetOptions}
-          value={amount}
-          onChange={(presetAmount) => onChange(formatYen(presetAmount))}
-        />
+        <>
+          <SegmentedControl
+            role="radio"
+            options={presetOptions}
+            value={amount}
+            onChange={(presetAmount) => onChange(formatYen(presetAmount))}
+          />
+          <Text variant="footnote" color="textTertiary">
+            {t('goal.presetNote', { amount: formatYen(rules.starting_cash_jpy) })}
+          </Text>
+        </>
       )}
     </Column>
   );
