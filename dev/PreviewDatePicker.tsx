@@ -1,4 +1,3 @@
-
 import { Button } from '@/components/common';
 import { Sheet } from '@/components/layout';
 import type { DatePickerProps } from '@/services/Services';

@@ -26,7 +26,6 @@ import { RecordEntryRow } from './RecordEntryRow';
 import { TitlesSection } from './TitlesSection';
 import { usePinnedTabs } from './usePinnedTabs';
 
-
 const SECTIONS = ['trades', 'posts', 'titles', 'analysis'] as const;
 const STICKY_ROW_INDICES = [0];
 
