@@ -1,5 +1,7 @@
 """Ends predictions in batches. The minute job and an early close both come here."""
 
+import asyncio
+import math
 from collections.abc import Sequence
 from dataclasses import fields
 from datetime import datetime
@@ -30,18 +32,36 @@ from pipkin.trading.outcomes import (
 from pipkin.trading.schemas import PredictionSettledEvent
 
 BATCH_SIZE = 1_000
+# PostgreSQL does most of a batch's work, and uses one core for each transaction.
+CONCURRENT_BATCH_COUNT = 3
 
 
 async def settle_due_predictions(
     session_factory: SessionFactory, *, now: datetime, batch_size: int = BATCH_SIZE
 ) -> None:
     """End every prediction that can end by `now`, with one transaction per batch."""
+
+    async def settle_batch(batch: Sequence[PredictionExit]) -> None:
+        async with session_factory.begin() as session:
+            await settle_predictions(session, exits=batch, now=now)
+
+    limit = batch_size * CONCURRENT_BATCH_COUNT
     while True:
         async with session_factory.begin() as session:
-            exits = await list_due_exits(session, now=now, limit=batch_size)
-            await settle_predictions(session, exits=exits, now=now)
-        if len(exits) < batch_size:
+            exits = await list_due_exits(session, now=now, limit=limit)
+        await asyncio.gather(*map(settle_batch, _partition_by_user(exits, batch_size)))
+        if len(exits) < limit:
             return
+
+
+def _partition_by_user(
+    exits: Sequence[PredictionExit], batch_size: int
+) -> list[list[PredictionExit]]:
+    """Return batches of about `batch_size`. A user's exits stay in one batch, in order."""
+    batches: list[list[PredictionExit]] = [[] for _ in range(math.ceil(len(exits) / batch_size))]
+    for prediction_exit in exits:
+        batches[prediction_exit.user_id.int % len(batches)].append(prediction_exit)
+    return batches
 
 
 async def settle_predictions(

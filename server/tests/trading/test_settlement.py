@@ -94,6 +94,22 @@ async def test_job_continues_until_every_batch_is_settled(user, session_factory)
     assert (await user.get_account())["cash_jpy"] == 1_005_000
 
 
+async def test_concurrent_batches_keep_each_users_order(create_user, clock, session_factory):
+    users = [await create_user() for _ in range(3)]
+    for user in users:
+        for lots in (1, 2, 5):
+            clock.time += timedelta(seconds=1)
+            await user.open_prediction(lots=lots)
+    async with session_factory.begin() as session:
+        await store_ticks(session, prices_by_minute={EXIT_TIME: {"USD/JPY": Decimal("150.100")}})
+
+    await settle_due_predictions(session_factory, now=EXIT_TIME, batch_size=2)
+
+    for user in users:
+        results = (await user.get_json("/unseen-results"))["items"]
+        assert [result["lots"] for result in results] == [1, 2, 5]
+
+
 async def test_one_batch_pays_each_user_their_own_pnl(create_user, market):
     winner, loser = await create_user(), await create_user()
     await winner.open_prediction(direction="up", lots=2)
