@@ -55,6 +55,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version=version("pipkin"),
         lifespan=lifespan,
         openapi_url=None,
+        # Otherwise each request looks for OpenTelemetry providers.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
     )

@@ -1,6 +1,7 @@
 """Assembles the application from its collaborators."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -18,6 +19,8 @@ from pipkin.realtime.hub import EventHub
 from pipkin.realtime.listener import listen_for_events, send_heartbeats
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
+# At Python's default, a settlement batch or a broadcast causes full collections of the heap.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_app(settings: Settings, clock: Clock, mailer: Mailer, price_feed: PriceFeed) -> FastAPI:
@@ -60,6 +63,7 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer, price_feed: Pri
 
 
 def create_server(app: FastAPI, *, host: str, port: int) -> uvicorn.Server:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     config = uvicorn.Config(
         app,
         host=host,

@@ -14,6 +14,7 @@ from pipkin.auth.errors import AccountSuspendedError, UnauthorizedError
 from pipkin.auth.models import LoginCode, User, UserSession
 from pipkin.auth.rules import SESSION_IDLE_TIMEOUT, SESSION_RENEWAL_INTERVAL
 from pipkin.auth.schemas import SessionResponse
+from pipkin.core.database import execute_column_query
 from pipkin.core.events import Envelope, publish_events
 
 TOKEN_BYTE_COUNT = 32
@@ -51,7 +52,8 @@ async def authenticate_token(session: AsyncSession, *, token: str, now: datetime
     # passlib raises on a long or unencodable secret, which no issued token is.
     if not token.isascii() or len(token) > 2 * TOKEN_BYTE_COUNT:
         raise UnauthorizedError
-    row = (await session.execute(IDENTITY_QUERY, {"token_hash": hex_sha256.hash(token)})).first()
+    token_hash = hex_sha256.hash(token)
+    row = (await execute_column_query(session, IDENTITY_QUERY, {"token_hash": token_hash})).first()
     if row is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
         raise UnauthorizedError
     if row.suspended:

@@ -23,6 +23,7 @@ from pipkin.community.visibility import (
     VIEWER_ID,
     build_user_visibility_condition,
 )
+from pipkin.core.database import execute_column_query
 from pipkin.core.pagination import PAGE_QUERY_LIMIT, Page, build_page
 
 MAX_SEQUENCE_NUMBER = 2**63 - 1
@@ -41,7 +42,8 @@ async def list_posts(
     author_id: UUID | None,
     cursor: int | None,
 ) -> Page[PostResponse]:
-    result = await session.execute(
+    result = await execute_column_query(
+        session,
         build_feed_query(feed, by_pair=pair_code is not None, by_author=author_id is not None),
         {
             "viewer_id": viewer_id,

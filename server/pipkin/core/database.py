@@ -1,11 +1,21 @@
 """The declarative base and the engine."""
 
+from collections.abc import Mapping
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, PoolProxiedConnection, Text, event
+from sqlalchemy import (
+    DateTime,
+    Enum,
+    Executable,
+    MetaData,
+    PoolProxiedConnection,
+    Result,
+    Text,
+    event,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -78,3 +88,11 @@ def is_connection_failure(error: Exception) -> bool:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def execute_column_query(
+    session: AsyncSession, query: Executable, parameters: Mapping[str, object]
+) -> Result[*tuple[Any, ...]]:
+    """Execute a frequent `query` without the ORM's per-call work. Nothing is flushed first."""
+    connection = await session.connection()
+    return await connection.execute(query, parameters)
