@@ -15,8 +15,9 @@ import { SessionScope } from './navigation/SessionScope';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { CrashScreen } from './screens/Crash/CrashScreen';
+import { removePersistedQueries } from './services/queryCache';
 import type { Services } from './services/Services';
-import { useSessionStore } from './stores/session';
+import { getSession, useSessionStore } from './stores/session';
 import { colors } from './theme';
 
 export function App({ services }: { services: Services }) {
@@ -35,7 +36,10 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <StatusBar style="light" />
-            <ErrorBoundary fallback={({ resetError }) => <CrashScreen onRetry={resetError} />}>
+            <ErrorBoundary
+              onReset={discardCache}
+              fallback={({ resetError }) => <CrashScreen onRetry={resetError} />}
+            >
               {session ? (
                 <SessionScope key={session.token} session={session}>
                   <SignedInNavigator hasProfile={session.hasProfile} />
@@ -50,6 +54,12 @@ export function App({ services }: { services: Services }) {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+/** A response that crashed the app would crash it again from the persisted cache. */
+function discardCache(): void {
+  const session = getSession();
+  if (session) void removePersistedQueries(session.userId);
 }
 
 const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });

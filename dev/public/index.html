@@ -19,6 +19,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a switch's `thumbColor` also applies while it is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
       /* A phone matches the weight of its Japanese fallback font to Inter's. A browser does not. */
       @font-face {
         font-family: Inter_600SemiBold;

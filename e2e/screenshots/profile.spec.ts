@@ -78,7 +78,7 @@ test('a new account', async ({ app, page, server, t, captureScreen }) => {
   await captureScreen('goal-offline');
   await app.getButton(t('common.back')).click();
   await captureScreen('goal-discard');
-  await app.getButton(t('goal.discard.confirm')).click();
+  await app.getButton(t('common.discard')).click();
   await captureScreen('my-page-offline');
 
   await app.setOffline(false);

@@ -175,4 +175,11 @@ test('loading and failing', async ({ app, page, server, t, captureScreen }) => {
   await page.reload();
   await expect(app.getButton(t('common.retry'))).toBeVisible();
   await captureScreen('trade-error');
+
+  await page.route('**/account', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
+  await app.getButton(t('common.retry')).click();
+  await expect(app.getText(t('common.crashTitle'))).toBeVisible();
+  await captureScreen('crash');
 });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { NotificationPermission } from '@/services/PushGateway';
@@ -15,6 +15,8 @@ interface OpenOptions {
 
 /** The app in the browser preview. */
 export class AppPage {
+  private devTools: CDPSession | undefined;
+
   constructor(
     readonly page: Page,
     private readonly apiUrl: string,
@@ -65,6 +67,11 @@ export class AppPage {
     return this.page.getByRole('radio', { name: this.t(`trading.direction.${direction}`) }).click();
   }
 
+  async setSafeAreaInsets(insets: { top: number; bottom: number }): Promise<void> {
+    this.devTools ??= await this.page.context().newCDPSession(this.page);
+    await this.devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
   setOffline(isOffline: boolean): Promise<void> {
     return this.page.context().setOffline(isOffline);
   }
@@ -80,6 +87,9 @@ export class AppPage {
     // Chromium treats a fulfilled page as public, so it needs this to reach the dev server again.
     const { origin } = new URL(this.page.url());
     await this.page.context().grantPermissions(['local-network-access'], { origin });
+    // An attached session would reset `navigator.onLine` at the next page load.
+    await this.devTools?.detach();
+    this.devTools = undefined;
     await this.setOffline(true);
     await this.page.goto('/');
   }

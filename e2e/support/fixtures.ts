@@ -55,8 +55,8 @@ export const test = base.extend<Fixtures>({
     await context.close();
   },
 
-  captureScreen: async ({ page, locale }, use) => {
-    await use(createScreenCapture(page, locale ?? 'en'));
+  captureScreen: async ({ app, locale }, use) => {
+    await use(createScreenCapture(app, locale ?? 'en'));
   },
 });
 

@@ -1,4 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+
+import type { AppPage } from './AppPage';
 
 const DEFAULT_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const OTHER_PHONES = [
@@ -11,20 +13,18 @@ const LAYOUT_DELAY_MS = 400;
 /** Saves `screenshots/<language>-<width>/<name>.png`, by default once nothing is loading. */
 export type CaptureScreen = (name: string, options?: { isLoading: boolean }) => Promise<void>;
 
-export function createScreenCapture(page: Page, language: string): CaptureScreen {
+export function createScreenCapture(app: AppPage, language: string): CaptureScreen {
+  const { page } = app;
   const phones = process.env.ALL_WIDTHS ? [...OTHER_PHONES, DEFAULT_PHONE] : [DEFAULT_PHONE];
 
   return async (name, options) => {
     if (!options?.isLoading)
       await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
-    const devTools = await page.context().newCDPSession(page);
     for (const { width, height, insets } of phones) {
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await app.setSafeAreaInsets(insets);
       await page.setViewportSize({ width, height });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: `screenshots/${language}-${width}/${name}.png` });
     }
-    // An attached session resets `navigator.onLine` at the next page load.
-    await devTools.detach();
   };
 }

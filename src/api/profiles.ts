@@ -1,4 +1,5 @@
 import { sendRequest } from './client';
+import { parseIntegerCursor } from './cursors';
 import type { Page, Schemas } from './types';
 
 export type Profile = Schemas['ProfileResponse'];
@@ -21,7 +22,7 @@ export function listRecordEntries(
 ): Promise<Page<RecordEntry>> {
   return sendRequest('get', '/profiles/{profile_id}/trades', {
     path: { profile_id: userId },
-    query: { cursor: cursor === null ? null : Number(cursor) },
+    query: { cursor: parseIntegerCursor(cursor) },
   });
 }
 

@@ -8,6 +8,8 @@ import { NativeDatePicker } from '@/components/profile/NativeDatePicker';
 import type { NotificationPermission } from '@/services/PushGateway';
 import type { ServerEvent } from '@/services/RealtimeClient';
 import { useClockOffsetStore, useClockStore } from '@/stores/clock';
+import { useDraftStore } from '@/stores/drafts';
+import { useLessonProgressStore } from '@/stores/lessonProgress';
 import { usePreferencesStore } from '@/stores/preferences';
 import { type Session, useSessionStore } from '@/stores/session';
 
@@ -34,6 +36,8 @@ beforeEach(async () => {
   resetMockApi();
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useLessonProgressStore.setState(useLessonProgressStore.getInitialState());
+  useDraftStore.setState({}, true);
   useClockOffsetStore.setState({ offsetMs: 0 });
   useClockStore.setState({ now: Date.now() });
   await AsyncStorage.clear();

@@ -37,7 +37,8 @@ export function ReplyButton({ replyCount, onPress }: { replyCount: number; onPre
 export function LikeButton({ post }: { post: Post }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { isLiked, likeCount, toggleLike } = useLike(post);
+  const { is_liked: isLiked, like_count: likeCount } = post;
+  const setIsLiked = useLike(post);
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const color = isLiked ? 'negative' : 'textSecondary';
@@ -47,7 +48,7 @@ export function LikeButton({ post }: { post: Post }) {
     if (!isLiked) {
       scale.set(withSequence(withTiming(1.35, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
     }
-    toggleLike();
+    setIsLiked(!isLiked);
   }
 
   return (

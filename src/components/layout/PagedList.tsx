@@ -39,11 +39,11 @@ export function PagedList<Item>({ query, skeleton, empty, ...props }: PagedListP
   );
 }
 
-/** A list reports its end once, so a refetch that is in flight is awaited, not a reason to skip. */
+/** A list reports its end only once, so this asks again when a refetch replaces the request. */
 export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
   if (!query.hasNextPage || query.isFetchingNextPage) return;
-  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-  await query.fetchNextPage({ cancelRefetch: false });
+  const result = await query.fetchNextPage({ cancelRefetch: false });
+  if (result.isSuccess && result.data.length === query.data?.length) await loadNextPage(result);
 }
 
 export function PagingFooter({ query }: { query: PagedQuery<unknown> }) {

@@ -1,4 +1,5 @@
 export * from './ConfirmationSheet';
+export * from './DiscardGuard';
 export * from './Headers';
 export * from './Overlay';
 export * from './PagedList';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common';
 import { useConfig } from '@/hooks/app/useConfig';
-import { useCurrentMinute } from '@/hooks/news/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/app/useServerTime';
 import { useEconomicEvents } from '@/hooks/news/useEconomicEvents';
 import { splitPairCode } from '@/utils/pairs';
 import { MINUTE_MS, SECOND_MS } from '@/utils/time';

@@ -12,10 +12,10 @@ import {
   Text,
 } from '@/components/common';
 import { QueryContent } from '@/components/layout';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { useAnalysis } from '@/hooks/profile/useProfile';
 
 import { AnalysisReport } from './AnalysisReport';
-import { useOpenTradeTab } from './useOpenTradeTab';
 
 export function AnalysisSection({ userId, isOwn }: { userId: string; isOwn: boolean }) {
   const skeleton = (
@@ -41,7 +41,7 @@ export function AnalysisSection({ userId, isOwn }: { userId: string; isOwn: bool
 
 function LockedAnalysis({ analysis, isOwn }: { analysis: Analysis; isOwn: boolean }) {
   const { t } = useTranslation();
-  const openTradeTab = useOpenTradeTab();
+  const openTab = useOpenTab();
   const { required_trade_count: total, remaining_trade_count: count } = analysis;
   const settledCount = total - count;
 
@@ -65,7 +65,11 @@ function LockedAnalysis({ analysis, isOwn }: { analysis: Analysis; isOwn: boolea
           <ProgressBar progress={settledCount / total} label={t('analysis.locked.progress')} />
         </Column>
         {isOwn && (
-          <Button size="small" label={t('profile.makePrediction')} onPress={openTradeTab} />
+          <Button
+            size="small"
+            label={t('profile.makePrediction')}
+            onPress={() => openTab({ screen: 'Trade' })}
+          />
         )}
       </Column>
     </Card>

@@ -7,7 +7,7 @@ import { AreaLine, MARKER_RADIUS } from '@/components/charts/AreaLine';
 import { ChartLabel } from '@/components/charts/ChartLabel';
 import { createScale, getExtent, listGridValues } from '@/components/charts/geometry';
 import { MeasuredView } from '@/components/charts/MeasuredView';
-import { useServerTime } from '@/hooks/app/useServerTime';
+import { useCurrentMinute } from '@/hooks/app/useServerTime';
 import { type ColorName, colors, spacing } from '@/theme';
 import { formatYen } from '@/utils/numberFormat';
 import { MINUTE_MS } from '@/utils/time';
@@ -28,7 +28,7 @@ interface AssetChartProps {
 
 export function AssetChart({ history, totalAssets, color }: AssetChartProps) {
   const { t } = useTranslation();
-  const now = useServerTime((time) => time - (time % MINUTE_MS));
+  const now = useCurrentMinute();
   const pastPoints = history.map(({ at, amount_jpy }) => ({
     time: Date.parse(at),
     amount: amount_jpy,

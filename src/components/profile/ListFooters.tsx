@@ -6,9 +6,8 @@ import { SkeletonRows, StateMessage } from '@/components/common';
 import { PostSkeletons } from '@/components/community/PostSkeletons';
 import { PagingFooter, QueryContent } from '@/components/layout';
 import { useIsOnline } from '@/hooks/app/useDeviceState';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import type { PagedQuery } from '@/hooks/app/usePagedQuery';
-
-import { useOpenTradeTab } from './useOpenTradeTab';
 
 interface FooterProps {
   query: PagedQuery<unknown>;
@@ -17,7 +16,7 @@ interface FooterProps {
 
 export function TradesFooter({ query, isOwn }: FooterProps) {
   const { t } = useTranslation();
-  const openTradeTab = useOpenTradeTab();
+  const openTab = useOpenTab();
 
   return (
     <ListFooter query={query} skeleton={<SkeletonRows rowCount={4} />}>
@@ -25,7 +24,11 @@ export function TradesFooter({ query, isOwn }: FooterProps) {
         icon="stats-chart"
         title={t('profile.trades.emptyTitle')}
         message={t(isOwn ? 'profile.trades.emptyOwn' : 'profile.trades.emptyOther')}
-        action={isOwn ? { label: t('profile.makePrediction'), onPress: openTradeTab } : undefined}
+        action={
+          isOwn
+            ? { label: t('profile.makePrediction'), onPress: () => openTab({ screen: 'Trade' }) }
+            : undefined
+        }
       />
     </ListFooter>
   );

@@ -16,6 +16,15 @@ export const postKeys = {
   getDetailKey: (postId: string) => ['posts', 'detail', postId],
 };
 
+export const DELETED_POST_FIELDS: Partial<Post> = {
+  is_deleted: true,
+  user_id: null,
+  author: null,
+  body: null,
+  pair_code: null,
+  verified_result: null,
+};
+
 export function findCachedPost(queryClient: QueryClient, postId: string): Post | undefined {
   return queryClient
     .getQueriesData<PostQueryData>({ queryKey: postKeys.root })

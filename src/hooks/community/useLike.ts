@@ -1,44 +1,30 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@/api/errorMessages';
 import { type Post, setPostLiked } from '@/api/posts';
+import { useOptimisticToggle } from '@/hooks/app/useOptimisticToggle';
 import { showToast } from '@/stores/toast';
 
 import { updateCachedPost } from './postCache';
 import { refetchIfPostNotFound } from './usePostMutations';
 
-interface Like {
-  isLiked: boolean;
-  likeCount: number;
-  toggleLike: () => void;
-}
-
-/** Shows the last pending tap. The cache holds only confirmed values, so a failure rolls back. */
-export function useLike(post: Post): Like {
+/** Returns a function that likes or unlikes `post`. */
+export function useLike(post: Post): (isLiked: boolean) => void {
   const queryClient = useQueryClient();
-  const mutationCache = queryClient.getMutationCache();
-  const mutationKey = ['like', post.id];
 
-  const { mutate } = useMutation({
-    mutationKey,
-    // Requests for one post are sent one at a time, so the server also ends on the last tap.
-    scope: { id: `like:${post.id}` },
-    mutationFn: (isLiked: boolean) => setPostLiked(post.id, isLiked),
-    onSuccess: ({ id, is_liked, like_count }) =>
-      updateCachedPost(queryClient, id, { is_liked, like_count }),
-    onError: (error) => refetchIfPostNotFound(queryClient, error),
+  function writeCache(isLiked: boolean): void {
+    const likeCount = post.like_count + Number(isLiked) - Number(post.is_liked);
+    updateCachedPost(queryClient, post.id, { is_liked: isLiked, like_count: likeCount });
+  }
+
+  return useOptimisticToggle({
+    id: `like:${post.id}`,
+    saveValue: (isLiked) => setPostLiked(post.id, isLiked),
+    writeCache,
+    onRollback: (error) => {
+      showToast(getErrorMessage(error), 'error');
+      refetchIfPostNotFound(queryClient, error);
+    },
+    onSettled: writeCache,
   });
-
-  const isLiked = useSyncExternalStore(mutationCache.subscribe, () => {
-    const lastMutation = mutationCache.findAll({ mutationKey, status: 'pending' }).at(-1);
-    return lastMutation ? lastMutation.state.variables === true : post.is_liked;
-  });
-
-  return {
-    isLiked,
-    likeCount: post.like_count + Number(isLiked) - Number(post.is_liked),
-    toggleLike: () =>
-      mutate(!isLiked, { onError: (error) => showToast(getErrorMessage(error), 'error') }),
-  };
 }

@@ -17,16 +17,7 @@ import {
 import { INBOX_QUERY_KEY } from '@/hooks/inbox/useInbox';
 import { getDraft, removeDraft } from '@/stores/drafts';
 
-import { addCachedPost, postKeys, updateCachedPost } from './postCache';
-
-const DELETED_POST_FIELDS: Partial<Post> = {
-  is_deleted: true,
-  user_id: null,
-  author: null,
-  body: null,
-  pair_code: null,
-  verified_result: null,
-};
+import { addCachedPost, DELETED_POST_FIELDS, postKeys, updateCachedPost } from './postCache';
 
 /** Removes the draft on success, even if its screen has closed, unless it was edited since. */
 export function useCreatePost(draftKey: string): UseMutationResult<Post, Error, PostRequest> {

@@ -10,7 +10,7 @@ import type { InboxEntry } from '@/api/inbox';
 import type { Post } from '@/api/posts';
 import { type ProfileListItem, updateBlock } from '@/api/relationships';
 import { getProfileQueryKey, useCurrentUserId } from '@/hooks/account/useAccount';
-import { postKeys } from '@/hooks/community/postCache';
+import { DELETED_POST_FIELDS, postKeys } from '@/hooks/community/postCache';
 import { INBOX_QUERY_KEY } from '@/hooks/inbox/useInbox';
 import { showToast } from '@/stores/toast';
 
@@ -73,23 +73,11 @@ function removeUserContent(queryClient: QueryClient, userId: string): void {
     posts.filter((post) => post.user_id !== userId),
   );
   queryClient.setQueriesData<Post>({ queryKey: postKeys.root }, (post) =>
-    post?.user_id === userId ? redactPost(post) : undefined,
+    post?.user_id === userId ? { ...post, ...DELETED_POST_FIELDS } : undefined,
   );
   updateCachedLists<InboxEntry>(queryClient, INBOX_QUERY_KEY, (notifications) =>
     notifications.filter(
       (notification) => !('actor' in notification && notification.actor.id === userId),
     ),
   );
-}
-
-function redactPost(post: Post): Post {
-  return {
-    ...post,
-    is_deleted: true,
-    user_id: null,
-    author: null,
-    body: null,
-    pair_code: null,
-    verified_result: null,
-  };
 }

@@ -6,8 +6,8 @@ import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { updateFollow } from '@/api/relationships';
 import { getProfileQueryKey, useCurrentUserId } from '@/hooks/account/useAccount';
+import { useOptimisticToggle } from '@/hooks/app/useOptimisticToggle';
 import { postKeys } from '@/hooks/community/postCache';
-import { useOptimisticToggle } from '@/hooks/settings/useOptimisticToggle';
 import { showToast } from '@/stores/toast';
 
 import { updateCachedProfile, writeFollowState } from './relationshipCache';

@@ -6,10 +6,9 @@ import {
   type NotificationSettings,
   updateNotificationSetting,
 } from '@/api/notificationSettings';
+import { useOptimisticToggle } from '@/hooks/app/useOptimisticToggle';
 import { NOTIFICATION_SETTINGS_QUERY_KEY } from '@/hooks/notifications/useNotificationSettings';
 import { showToast } from '@/stores/toast';
-
-import { useOptimisticToggle } from './useOptimisticToggle';
 
 /** Returns a function that turns notifications of `kind` on or off. */
 export function useNotificationToggle(kind: NotificationKind): (isEnabled: boolean) => void {

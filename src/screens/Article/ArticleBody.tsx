@@ -1,9 +1,7 @@
-import { openBrowserAsync } from 'expo-web-browser';
-import { useTranslation } from 'react-i18next';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/common';
-import { showToast } from '@/stores/toast';
+import { useOpenWebPage } from '@/hooks/app/useOpenWebPage';
 import { colors, getTint, spacing } from '@/theme';
 
 import { type ArticleBlock, parseArticleBody } from './parseArticleBody';
@@ -47,16 +45,10 @@ function Block({ type, spans }: ArticleBlock) {
 
 /** It uses the native `Text`, which inherits the font of its block. */
 function Link({ label, url }: { label: string; url: string }) {
-  const { t } = useTranslation();
-
-  function openLink(): void {
-    openBrowserAsync(url, { toolbarColor: colors.surface, controlsColor: colors.primary }).catch(
-      () => showToast(t('news.article.linkFailed'), 'error'),
-    );
-  }
+  const openWebPage = useOpenWebPage();
 
   return (
-    <NativeText role="link" onPress={openLink} style={styles.link}>
+    <NativeText role="link" onPress={() => openWebPage(url)} style={styles.link}>
       {label}
     </NativeText>
   );

@@ -7,6 +7,7 @@ import { Column, Skeleton, StateMessage, Text } from '@/components/common';
 import { QueryContent, Screen, ScrollContent, StackHeader } from '@/components/layout';
 import { ArticleByline } from '@/components/news/ArticleByline';
 import { ArticlePicture } from '@/components/news/ArticlePicture';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { useArticle } from '@/hooks/news/useArticles';
 import type { ScreenProps } from '@/navigation/routes';
 import { colors, spacing } from '@/theme';
@@ -25,8 +26,9 @@ const SKELETON = (
   </>
 );
 
-export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>) {
+export function ArticleScreen({ route }: ScreenProps<'Article'>) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const articleQuery = useArticle(route.params.articleId);
 
   return (
@@ -39,7 +41,7 @@ export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>) {
             message={t('errors.article_not_found')}
             action={{
               label: t('news.article.backToNews'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'News' }),
+              onPress: () => openTab({ screen: 'News' }),
             }}
           />
         ) : (

@@ -42,7 +42,6 @@ function getSentIds() {
 }
 
 beforeEach(() => {
-  useDraftStore.setState({}, true);
   mockApi.onPost('/posts').reply(({ data }) => [200, buildOwnPost(JSON.parse(data))]);
 });
 
@@ -188,7 +187,7 @@ describe('a draft', () => {
     await writePost();
 
     await pressControl('Close');
-    await pressControl('Keep writing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Your post')).toHaveDisplayValue('Yen weakening?');
   });

@@ -1,12 +1,10 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Button, FieldError, Row, Text } from '@/components/common';
 import { LengthCounter } from '@/components/community/LengthCounter';
 import { PostInput } from '@/components/community/PostInput';
-import { ConfirmationSheet, Screen, ScrollContent, StackHeader } from '@/components/layout';
+import { DiscardGuard, Screen, ScrollContent, StackHeader } from '@/components/layout';
 import { useAccount } from '@/hooks/account/useAccount';
 import { usePostForm } from '@/hooks/community/usePostForm';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,7 +14,7 @@ import { radii, spacing, typography } from '@/theme';
 import { AttachedResult } from './AttachedResult';
 import { PairPicker } from './PairPicker';
 
-export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
+export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
   const { t } = useTranslation();
   const { pairCode, predictionId } = route.params ?? {};
   const account = useAccount().data;
@@ -25,15 +23,6 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
     predictionId,
     onSent: () => showToast(t('community.compose.done')),
   });
-  const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(form.validation.status !== 'blank' && !form.isSent, ({ data }) =>
-    setPreventedAction(data.action),
-  );
-  // An effect, because removal stays prevented until the render in which `isSent` is true.
-  useEffect(() => {
-    if (form.isSent) navigation.goBack();
-  }, [form.isSent, navigation]);
 
   const header = (
     <StackHeader
@@ -86,21 +75,14 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
           />
         </Row>
       </ScrollContent>
-      {preventedAction && (
-        <ConfirmationSheet
-          title={t('community.discard.title')}
-          message={t('community.discard.message')}
-          confirmLabel={t('community.discard.confirm')}
-          cancelLabel={t('community.discard.cancel')}
-          variant="negative"
-          disabled={form.isSending}
-          onConfirm={() => {
-            form.discardDraft();
-            navigation.dispatch(preventedAction);
-          }}
-          onClose={() => setPreventedAction(null)}
-        />
-      )}
+      <DiscardGuard
+        title={t('community.discard.title')}
+        message={t('community.discard.message')}
+        hasChanges={form.validation.status !== 'blank'}
+        isSaving={form.isSending}
+        isSaved={form.isSent}
+        onDiscard={form.discardDraft}
+      />
     </Screen>
   );
 }

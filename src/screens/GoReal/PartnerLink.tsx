@@ -1,4 +1,3 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,26 +6,20 @@ import { Button, Text } from '@/components/common';
 import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { useConfig } from '@/hooks/app/useConfig';
 import { useIsOnline } from '@/hooks/app/useDeviceState';
-import { showToast } from '@/stores/toast';
-import { colors, spacing } from '@/theme';
+import { useOpenWebPage } from '@/hooks/app/useOpenWebPage';
+import { spacing } from '@/theme';
 
 /** The disclaimer, and the button that it enables. */
 export function PartnerLink() {
   const { t } = useTranslation();
   const partnerUrl = useConfig().partner_broker_url;
+  const openWebPage = useOpenWebPage();
   const isOnline = useIsOnline();
   const [isAccepted, setIsAccepted] = useState(false);
 
   function getButtonLabel(): string {
     if (!isOnline) return t('common.offlineTitle');
     return t(isAccepted ? 'goReal.partner.open' : 'goReal.partner.acceptFirst');
-  }
-
-  function openPartnerPage(): void {
-    openBrowserAsync(partnerUrl, {
-      toolbarColor: colors.surface,
-      controlsColor: colors.primary,
-    }).catch(() => showToast(t('goReal.partner.openFailed'), 'error'));
   }
 
   return (
@@ -41,7 +34,7 @@ export function PartnerLink() {
         icon="open-outline"
         label={getButtonLabel()}
         disabled={!isAccepted || !isOnline}
-        onPress={openPartnerPage}
+        onPress={() => openWebPage(partnerUrl)}
       />
       <Text variant="footnote" color="textTertiary" align="center" style={styles.disclosure}>
         {t('goReal.partner.disclosure')}

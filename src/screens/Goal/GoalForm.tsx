@@ -1,12 +1,11 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useForm, useStore } from '@tanstack/react-form';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Account } from '@/api/account';
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button, Notice } from '@/components/common';
-import { ConfirmationSheet, Screen, ScrollContent } from '@/components/layout';
+import { DiscardGuard, Screen, ScrollContent } from '@/components/layout';
 import { useTotalAssets } from '@/hooks/account/useTotalAssets';
 import { useConfig } from '@/hooks/app/useConfig';
 import { useIsOnline } from '@/hooks/app/useDeviceState';
@@ -24,7 +23,6 @@ import { RemoveGoalButton } from './RemoveGoalButton';
 
 export function GoalForm({ header, account }: { header: ReactNode; account: Account }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { rules } = useConfig();
   const isOnline = useIsOnline();
   const today = useServerTime(getJstDate);
@@ -53,12 +51,6 @@ export function GoalForm({ header, account }: { header: ReactNode; account: Acco
   const validAmount = isValidGoalAmount(amount, rules) ? amount : null;
 
   const isEdited = amount !== parseYen(defaultValues.amount) || values.date !== defaultValues.date;
-  const isFinished = saving.isSuccess || removal.isSuccess;
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isEdited && !isFinished, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
 
   const footer = (
     <>
@@ -111,17 +103,13 @@ export function GoalForm({ header, account }: { header: ReactNode; account: Acco
           <DailyPace remainingAmount={validAmount - totalAssets} date={values.date} today={today} />
         )}
       </ScrollContent>
-      {blockedAction && (
-        <ConfirmationSheet
-          title={t('goal.discard.title')}
-          message={t('goal.discard.message')}
-          confirmLabel={t('goal.discard.confirm')}
-          cancelLabel={t('goal.discard.cancel')}
-          variant="negative"
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard
+        title={t('goal.discard.title')}
+        message={t('goal.discard.message')}
+        hasChanges={isEdited}
+        isSaving={saving.isPending}
+        isSaved={saving.isSuccess || removal.isSuccess}
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   StateMessage,
 } from '@/components/common';
 import { PagedList, Screen, StackHeader } from '@/components/layout';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { useServerTime } from '@/hooks/app/useServerTime';
 import { useInboxEntries, useMarkEntriesRead, useNewEntryIds } from '@/hooks/inbox/useInbox';
 import type { ScreenProps } from '@/navigation/routes';
@@ -20,6 +21,7 @@ import { InboxRow } from './InboxRow';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const query = useInboxEntries();
   const entries = query.data ?? [];
   const newEntryIds = useNewEntryIds(entries);
@@ -43,7 +45,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
       case 'follow':
         return navigation.navigate('Profile', { userId: subject_id });
       case 'important_event':
-        return navigation.popTo('Tabs', { screen: 'News', params: { section: 'calendar' } });
+        return openTab({ screen: 'News', params: { section: 'calendar' } });
     }
   }
 
@@ -89,7 +91,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
             message={t('inbox.empty.message')}
             action={{
               label: t('inbox.empty.action'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Timeline' }),
+              onPress: () => openTab({ screen: 'Timeline' }),
             }}
           />
         }

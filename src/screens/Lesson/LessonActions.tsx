@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Lesson } from '@/api/lessons';
 import { Button, Column } from '@/components/common';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import type { ScreenProps } from '@/navigation/routes';
 
 import type { Dialogue } from './useDialogue';
@@ -68,11 +69,12 @@ function QuizActions({ quiz }: { quiz: Quiz }) {
 
 function CompletionActions({ lesson, nextLesson }: CompletionActionsProps) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const navigation = useNavigation<ScreenProps<'Lesson'>['navigation']>();
   const practiceHandlers: Record<Lesson['practice'], () => void> = {
-    trade: () => navigation.popTo('Tabs', { screen: 'Trade' }),
-    calendar: () => navigation.popTo('Tabs', { screen: 'News', params: { section: 'calendar' } }),
-    analysis: () => navigation.popTo('Tabs', { screen: 'MyPage', params: { section: 'analysis' } }),
+    trade: () => openTab({ screen: 'Trade' }),
+    calendar: () => openTab({ screen: 'News', params: { section: 'calendar' } }),
+    analysis: () => openTab({ screen: 'MyPage', params: { section: 'analysis' } }),
     goal: () => navigation.navigate('Goal'),
     go_real: () => navigation.navigate('GoReal', undefined, { pop: true }),
   };
@@ -93,7 +95,7 @@ function CompletionActions({ lesson, nextLesson }: CompletionActionsProps) {
       ) : (
         <Button
           label={t('school.lesson.backToSchool')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'School' })}
+          onPress={() => openTab({ screen: 'School' })}
         />
       )}
     </Column>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Lesson } from '@/api/lessons';
-import { saveVisibleLineCount, useLessonProgressStore } from '@/stores/lessonProgress';
+import { saveVisibleLineCount } from '@/stores/lessonProgress';
 import { endSession } from '@/stores/session';
 import { buildLesson, buildQuestion } from '@/testing/builders/school';
 import { buildPage, getRequestBodies, mockApi } from '@/testing/mockApi';
@@ -18,7 +18,6 @@ const PATH = 'lessons/lesson-1';
 const READ_URL = '/lessons/lesson-1/read';
 
 beforeEach(() => {
-  useLessonProgressStore.setState(useLessonProgressStore.getInitialState());
   mockApi.onPut(READ_URL).reply(200, { title_codes: [] });
 });
 

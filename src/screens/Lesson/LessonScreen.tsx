@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Skeleton, StateMessage } from '@/components/common';
 import { QueryContent, Screen, ScrollContent, StackHeader } from '@/components/layout';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { useLessons } from '@/hooks/school/useLessons';
 import type { ScreenProps } from '@/navigation/routes';
 import { findNextLesson } from '@/utils/lessons';
@@ -19,8 +20,9 @@ const SKELETON = (
   </>
 );
 
-export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
+export function LessonScreen({ route }: ScreenProps<'Lesson'>) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const lessonsQuery = useLessons();
   const lessons = lessonsQuery.data ?? [];
   const lesson = lessons.find(({ id }) => id === route.params.lessonId);
@@ -40,7 +42,7 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>) {
               message={t('errors.lesson_not_found')}
               action={{
                 label: t('school.lesson.backToSchool'),
-                onPress: () => navigation.popTo('Tabs', { screen: 'School' }),
+                onPress: () => openTab({ screen: 'School' }),
               }}
             />
           )}

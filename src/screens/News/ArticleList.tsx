@@ -18,6 +18,7 @@ import {
 import { PagedList } from '@/components/layout';
 import { ArticleByline } from '@/components/news/ArticleByline';
 import { ArticlePicture } from '@/components/news/ArticlePicture';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import type { PagedQuery } from '@/hooks/app/usePagedQuery';
 import { colors, radii, spacing } from '@/theme';
 
@@ -30,6 +31,7 @@ const SKELETON = (
 
 export function ArticleList({ query }: { query: PagedQuery<Article> }) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const navigation = useNavigation();
   const lastIndex = (query.data?.length ?? 0) - 1;
 
@@ -44,7 +46,7 @@ export function ArticleList({ query }: { query: PagedQuery<Article> }) {
           message={t('news.articles.empty.message')}
           action={{
             label: t('news.articles.empty.action'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'School' }),
+            onPress: () => openTab({ screen: 'School' }),
           }}
         />
       }

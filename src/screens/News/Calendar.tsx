@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { EconomicEvent } from '@/api/news';
 import { Skeleton, SkeletonRows, StateMessage } from '@/components/common';
 import { QueryContent, ScrollContent } from '@/components/layout';
-import { useCurrentMinute } from '@/hooks/news/useCurrentMinute';
+import { useCurrentMinute } from '@/hooks/app/useServerTime';
 
 import { groupEventsByDay } from './calendarDays';
 import { CalendarDaySection } from './CalendarDaySection';

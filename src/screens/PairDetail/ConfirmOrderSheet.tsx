@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import { Sheet } from '@/components/layout';
 import { EventWarning } from '@/components/news/EventWarning';
 import { DIRECTION_COLORS } from '@/components/trading/DirectionChip';
 import { useStamina } from '@/hooks/account/useStamina';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { useOpenPrediction } from '@/hooks/trading/useOrders';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showToast } from '@/stores/toast';
@@ -33,7 +33,7 @@ interface ConfirmOrderSheetProps {
 
 export function ConfirmOrderSheet({ order, pair, account, onClose }: ConfirmOrderSheetProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const [initialPrice] = useState(pair.price);
   const { points, nextPointAt } = useStamina(account);
   const opening = useOpenPrediction();
@@ -46,7 +46,7 @@ export function ConfirmOrderSheet({ order, pair, account, onClose }: ConfirmOrde
       onSuccess: ({ settles_at }) => {
         playSuccessHaptic();
         showToast(t('trading.confirm.opened', { time: formatTime(settles_at) }));
-        navigation.navigate('Tabs', { screen: 'Trade' }, { pop: true });
+        openTab({ screen: 'Trade' });
       },
     });
   }

@@ -2,20 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Notice } from '@/components/common';
-import { useSecondsUntil } from '@/hooks/app/useServerTime';
+import { useStaminaCountdown } from '@/hooks/account/useStamina';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { useLessons } from '@/hooks/school/useLessons';
 import { findNextLesson } from '@/utils/lessons';
-import { formatCountdown } from '@/utils/timeFormat';
 
 export function OutOfStamina({ nextPointAt }: { nextPointAt: number }) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const navigation = useNavigation();
-  const countdown = formatCountdown(useSecondsUntil(nextPointAt), 2);
+  const countdown = useStaminaCountdown(nextPointAt);
   const nextLesson = findNextLesson(useLessons().data ?? []);
 
   function openLesson(): void {
     if (nextLesson) navigation.navigate('Lesson', { lessonId: nextLesson.id });
-    else navigation.navigate('Tabs', { screen: 'School' }, { pop: true });
+    else openTab({ screen: 'School' });
   }
 
   return (

@@ -5,6 +5,7 @@ import { QueryContent, Screen, ScrollContent, StackHeader } from '@/components/l
 import { MarketNotice } from '@/components/trading/MarketNotice';
 import { StaminaChip } from '@/components/trading/StaminaChip';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { usePair } from '@/hooks/market/usePairs';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -27,6 +28,7 @@ const SKELETON = (
 export function PairDetailScreen({ route, navigation }: ScreenProps<'PairDetail'>) {
   const { pairCode } = route.params;
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const pairQuery = usePair(pairCode);
   const accountQuery = useAccount();
   const [draft, updateDraft] = useOrderDraft();
@@ -68,7 +70,7 @@ export function PairDetailScreen({ route, navigation }: ScreenProps<'PairDetail'
     <Button
       variant="secondary"
       label={t('trading.locked.action')}
-      onPress={() => navigation.popTo('Tabs', { screen: 'Trade' })}
+      onPress={() => openTab({ screen: 'Trade' })}
     />
   ) : (
     <ReviewButton pair={pair} account={account} draft={draft} />

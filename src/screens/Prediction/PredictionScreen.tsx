@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Skeleton } from '@/components/common';
 import { QueryContent, Screen, ScrollContent, StackHeader } from '@/components/layout';
 import { TradeResult } from '@/components/result/TradeResult';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { usePrediction } from '@/hooks/trading/usePrediction';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -11,6 +12,7 @@ import { OpenPredictionView } from './OpenPredictionView';
 /** One prediction: live while it is open, and its result from the moment that it ends. */
 export function PredictionScreen({ route, navigation }: ScreenProps<'Prediction'>) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const predictionQuery = usePrediction(route.params.predictionId);
   const prediction = predictionQuery.data;
 
@@ -22,7 +24,7 @@ export function PredictionScreen({ route, navigation }: ScreenProps<'Prediction'
       ? { label: t('common.done'), onPress: goBack }
       : {
           label: t('result.backToTrade'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Trade' }),
+          onPress: () => openTab({ screen: 'Trade' }),
         };
     return (
       <TradeResult

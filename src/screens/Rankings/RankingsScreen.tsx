@@ -12,6 +12,7 @@ import {
   Text,
 } from '@/components/common';
 import { QueryContent, Screen, StackHeader, useRefreshControl } from '@/components/layout';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { useRanking } from '@/hooks/rankings/useRanking';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
@@ -25,13 +26,14 @@ const RANKING_KINDS = ['weekly', 'assets'] as const;
 
 export function RankingsScreen({ navigation }: ScreenProps<'Rankings'>) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const [kind, setKind] = useState<RankingKind>('weekly');
   const query = useRanking(kind);
   const refreshControl = useRefreshControl(query.refetch);
   const ranking = query.data;
   const hasEntries = ranking !== undefined && ranking.items.length > 0;
   const rowEntries = ranking?.items.slice(PODIUM_SIZE) ?? [];
-  const openTradeTab = () => navigation.popTo('Tabs', { screen: 'Trade' });
+  const openTradeTab = () => openTab({ screen: 'Trade' });
 
   return (
     <Screen

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { useDraftStore } from '@/stores/drafts';
 import { buildDeletedPost, buildOwnPost, buildPost } from '@/testing/builders/community';
 import { getPostBodies, mockThread, renderTimeline } from '@/testing/community';
 import { getRequestBodies, mockApi } from '@/testing/mockApi';
@@ -10,7 +9,6 @@ const PATH = 'posts/post-1';
 const REPLY = buildPost({ sequence_number: 2, parent_id: 'post-1' });
 
 beforeEach(() => {
-  useDraftStore.setState({}, true);
   mockThread(buildPost());
 });
 

@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Account } from '@/api/account';
 import { Column, Icon, Row, Text } from '@/components/common';
 import { TermButton } from '@/components/trading/TermButton';
-import { useStamina } from '@/hooks/account/useStamina';
+import { useStamina, useStaminaCountdown } from '@/hooks/account/useStamina';
 import { useConfig } from '@/hooks/app/useConfig';
-import { useSecondsUntil } from '@/hooks/app/useServerTime';
 import { colors, getTint, radii } from '@/theme';
-import { formatCountdown } from '@/utils/timeFormat';
 
 export function StaminaBar({ account }: { account: Account }) {
   const { t } = useTranslation();
@@ -44,7 +42,7 @@ export function StaminaBar({ account }: { account: Account }) {
 function NextPointCountdown({ nextPointAt }: { nextPointAt: number }) {
   const { t } = useTranslation();
   return t('trading.stamina.nextPoint', {
-    countdown: formatCountdown(useSecondsUntil(nextPointAt), 2),
+    countdown: useStaminaCountdown(nextPointAt),
   });
 }
 

@@ -2,12 +2,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TradeResult } from '@/components/result/TradeResult';
+import { useOpenTab } from '@/hooks/app/useOpenTab';
 import { useMarkResultSeen, useUnseenResults } from '@/hooks/trading/useUnseenResults';
 import type { ScreenProps } from '@/navigation/routes';
 
 /** Pages through the results that were waiting when it opened. */
 export function UnseenResultsScreen({ navigation }: ScreenProps<'UnseenResults'>) {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
   const [results] = useState(useUnseenResults().results);
   const [index, setIndex] = useState(0);
   const markResultSeen = useMarkResultSeen();
@@ -28,7 +30,7 @@ export function UnseenResultsScreen({ navigation }: ScreenProps<'UnseenResults'>
       ? { label: t('result.next'), onPress: () => setIndex(index + 1) }
       : {
           label: t('result.backToTrade'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Trade' }),
+          onPress: () => openTab({ screen: 'Trade' }),
         };
 
   return (
