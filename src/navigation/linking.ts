@@ -36,7 +36,10 @@ export function createLinking(pushGateway: PushGateway): LinkingOptions<StackRou
 
     getInitialURL() {
       const launchPath = pushGateway.consumeLaunchPath();
-      return launchPath === null ? Linking.getLinkingURL() : URL_PREFIX + launchPath;
+      const launchUrl = Linking.getLinkingURL();
+      // The link must not open again after a crash or a change of account.
+      Linking.clearInitialURL();
+      return launchPath === null ? launchUrl : URL_PREFIX + launchPath;
     },
 
     subscribe(openUrl) {

@@ -7,7 +7,7 @@ export interface Session {
   hasProfile: boolean;
 }
 
-export type SessionEndReason = 'signedOut' | 'deleted' | 'expired' | 'suspended';
+type SessionEndReason = 'signedOut' | 'deleted' | 'expired' | 'suspended';
 
 interface SessionState {
   session: Session | null;

@@ -11,6 +11,7 @@ import { useClockOffsetStore, useClockStore } from '@/stores/clock';
 import { useDraftStore } from '@/stores/drafts';
 import { useLessonProgressStore } from '@/stores/lessonProgress';
 import { usePreferencesStore } from '@/stores/preferences';
+import { useSeenResultsStore } from '@/stores/seenResults';
 import { type Session, useSessionStore } from '@/stores/session';
 
 import { NOW, USER_ID } from './builders/trading';
@@ -37,6 +38,7 @@ beforeEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useLessonProgressStore.setState(useLessonProgressStore.getInitialState());
+  useSeenResultsStore.setState(useSeenResultsStore.getInitialState());
   useDraftStore.setState({}, true);
   useClockOffsetStore.setState({ offsetMs: 0 });
   useClockStore.setState({ now: Date.now() });

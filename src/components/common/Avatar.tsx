@@ -17,13 +17,13 @@ export function Avatar({ userId, nickname, size = 40 }: AvatarProps) {
 
   return (
     <LinearGradient
-      aria-hidden
       colors={avatarGradients[gradientIndex] ?? avatarGradients[0]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={[styles.avatar, { width: size, height: size, borderRadius: size / 2 }]}
     >
       <Text
+        aria-hidden
         weight="bold"
         color="textOnPrimary"
         allowFontScaling={false}

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { type ColorName, getTint, radii } from '@/theme';
 
+import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 
 interface ChipProps {

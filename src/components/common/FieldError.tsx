@@ -1,10 +1,13 @@
+import { Row } from './Flex';
 import { Icon } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
+
   return (
-    <Row role="alert" aria-live="polite" align="flex-start" accessible>
+    <Row role="alert" align="flex-start" accessible>
       <Icon name="alert-circle" color="negative" size={17} />
       <Text variant="caption" color="negative" grow>
         {message}

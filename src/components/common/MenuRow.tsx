@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 
+import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -2,10 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { getTint, radii, sizes, spacing } from '@/theme';
 
+import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -15,18 +16,13 @@ interface NoticeProps {
 }
 
 export function Notice({ message, icon = 'alert-circle', color = 'warning', action }: NoticeProps) {
+  useAnnouncement(color === 'negative' ? message : undefined);
+
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: getTint(color) }]}>
       <Icon name={icon} color={color} size={18} />
       <Row grow wrap justify="space-between">
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          weight="semibold"
-          color={color}
-          shrink
-        >
+        <Text role="alert" variant="caption" weight="semibold" color={color} shrink>
           {message}
         </Text>
         {action && (

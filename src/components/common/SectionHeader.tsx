@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { Text } from './Text';
 
 interface SectionHeaderProps {

@@ -10,7 +10,7 @@ import Animated, {
 import { colors, radii, spacing } from '@/theme';
 
 import { CardList } from './Card';
-import { Column, Row } from './Stack';
+import { Column, Row } from './Flex';
 
 interface SkeletonProps {
   height: number;

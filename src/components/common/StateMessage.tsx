@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, getTint, radii, spacing } from '@/theme';
 
 import { Button } from './Button';
+import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
 import { Text } from './Text';
 
 interface StateMessageProps {

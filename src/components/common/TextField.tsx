@@ -1,9 +1,10 @@
 import { type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import {
   colors,
   getMaxFontScale,
+  getTint,
   radii,
   sizes,
   spacing,
@@ -12,9 +13,18 @@ import {
 } from '@/theme';
 
 import { FieldError } from './FieldError';
+import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
 import { Text } from './Text';
+
+export const INPUT_COLOR_PROPS = {
+  keyboardAppearance: 'dark',
+  placeholderTextColor: colors.textTertiary,
+  cursorColor: colors.primary,
+  selectionHandleColor: colors.primary,
+  // iOS makes the highlight translucent, and Android does not.
+  selectionColor: Platform.OS === 'android' ? getTint('primary', 0.35) : colors.primary,
+} as const;
 
 // `maxLength` breaks Japanese conversion. Show a `counter` and validate instead.
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -56,9 +66,7 @@ export function TextField({
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.textTertiary}
-          selectionColor={colors.primary}
-          keyboardAppearance="dark"
+          {...INPUT_COLOR_PROPS}
           maxFontSizeMultiplier={getMaxFontScale(variant)}
           onFocus={(event) => {
             setIsFocused(true);

@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors } from '@/theme';
 
-import { Row } from './Stack';
+import { Row } from './Flex';
 import { Text } from './Text';
 
 export function Wordmark({ size = 30 }: { size?: number }) {

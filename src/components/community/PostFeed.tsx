@@ -1,13 +1,6 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useInsertionEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactNode, useEffect, useInsertionEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -17,6 +10,8 @@ import { Button, Column } from '@/components/common';
 import { PagedList } from '@/components/layout';
 import { useCurrentUserId } from '@/hooks/account/useAccount';
 import type { PagedQuery } from '@/hooks/app/usePagedQuery';
+import { useRefetchOnFocus } from '@/hooks/app/useRefetchOnFocus';
+import { postKeys } from '@/hooks/community/postCache';
 import { useAnchoredPosts } from '@/hooks/community/useAnchoredPosts';
 import { radii, spacing } from '@/theme';
 
@@ -43,13 +38,7 @@ export function PostFeed({ query, empty }: PostFeedProps) {
   const newestPostId = posts?.[0]?.id;
   const mustShowNewPosts = isExpired || newPosts.some((post) => post.user_id === currentUserId);
   useScrollToTop(listRef);
-
-  const refetchIfStale = useEffectEvent(() => {
-    if (query.isStale) void query.refetch({ cancelRefetch: false });
-  });
-  useEffect(() => {
-    if (isFocused) refetchIfStale();
-  }, [isFocused]);
+  useRefetchOnFocus(postKeys.root);
 
   // FlashList's offset correction would put a new post above the viewport. This call skips it for
   // one render, and must precede FlashList's layout effect.

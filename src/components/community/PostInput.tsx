@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { INPUT_COLOR_PROPS } from '@/components/common';
 import { colors, getMaxFontScale, typography } from '@/theme';
 
 /** A multiline input with no frame or visible label, unlike `TextField`. */
@@ -7,9 +8,7 @@ export function PostInput({ style, ...props }: Omit<TextInputProps, 'maxLength'>
   return (
     <TextInput
       multiline
-      placeholderTextColor={colors.textTertiary}
-      selectionColor={colors.primary}
-      keyboardAppearance="dark"
+      {...INPUT_COLOR_PROPS}
       maxFontSizeMultiplier={getMaxFontScale('body')}
       style={[styles.input, style]}
       {...props}

@@ -51,6 +51,7 @@ export function ConfirmationSheet({
           variant="text"
           size="small"
           label={cancelLabel ?? t('common.cancel')}
+          disabled={loading}
           onPress={onClose}
         />
       </Column>

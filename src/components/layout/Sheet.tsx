@@ -82,7 +82,7 @@ function SheetPanel({ title, isDismissible = true, onClose, children }: SheetPro
           style={styles.backdrop}
         />
       </Animated.View>
-      <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.shrink}>
+      <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.slider}>
         <GestureDetector gesture={dragGesture}>
           <Animated.View
             role="dialog"
@@ -116,7 +116,8 @@ function SheetPanel({ title, isDismissible = true, onClose, children }: SheetPro
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  shrink: { flexShrink: 1 },
+  // Its frame is constant: an entering animation ends on the layout that it started with.
+  slider: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     backgroundColor: colors.surface,

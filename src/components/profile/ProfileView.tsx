@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/ApiError';
 import { Column, Row, Skeleton, SkeletonRows, StateMessage } from '@/components/common';
 import { QueryContent, ScrollContent } from '@/components/layout';
+import { getProfileQueryKey } from '@/hooks/account/useAccount';
+import { useRefetchOnFocus } from '@/hooks/app/useRefetchOnFocus';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useRefetchProfileOnFocus } from '@/hooks/profile/useRefetchProfileOnFocus';
 
-import { ProfileList, type SectionSelection } from './ProfileList';
+import { ProfileSections, type SectionSelection } from './ProfileSections';
 
 /** The body of My Page and of any user's profile. */
 export function ProfileView({ userId, ...selection }: SectionSelection & { userId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useProfile(userId);
-  useRefetchProfileOnFocus(userId);
+  useRefetchOnFocus(getProfileQueryKey(userId));
 
   // This error also hides the cached profile: the user was deleted or has blocked the viewer.
   if (hasErrorCode(query.error, 'profile_not_found')) {
@@ -28,7 +29,7 @@ export function ProfileView({ userId, ...selection }: SectionSelection & { userI
       />
     );
   }
-  if (query.data) return <ProfileList key={userId} profile={query.data} {...selection} />;
+  if (query.data) return <ProfileSections key={userId} profile={query.data} {...selection} />;
   return (
     <ScrollContent>
       <QueryContent query={query} skeleton={<ProfileSkeleton />}>

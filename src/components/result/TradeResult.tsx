@@ -19,7 +19,7 @@ interface TradeResultProps {
   prediction: Prediction;
   pageLabel?: string;
   primaryAction: { label: string; onPress: () => void };
-  onClose: () => void;
+  onClose?: () => void;
 }
 
 export function TradeResult({ prediction, pageLabel, primaryAction, onClose }: TradeResultProps) {
@@ -45,7 +45,7 @@ export function TradeResult({ prediction, pageLabel, primaryAction, onClose }: T
         )
       }
     >
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
     </TabHeader>
   );
   const footer = (

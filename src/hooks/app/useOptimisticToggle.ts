@@ -1,5 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { useCurrentUserId } from '@/hooks/account/useAccount';
+import { getSession } from '@/stores/session';
+
 interface ToggleOptions {
   /** Identifies the value, whichever screen changes it. */
   id: string;
@@ -22,12 +25,15 @@ interface QueueContext {
  */
 export function useOptimisticToggle(options: ToggleOptions): (value: boolean) => void {
   const queryClient = useQueryClient();
+  const userId = useCurrentUserId();
+  // A queued request or its failure must not reach the next account.
+  const isSignedIn = () => getSession()?.userId === userId;
   const mutationKey = ['toggle', options.id];
 
   const { mutate } = useMutation<unknown, Error, boolean, QueueContext>({
     mutationKey,
     scope: { id: options.id },
-    mutationFn: (value) => options.saveValue(value),
+    mutationFn: async (value) => isSignedIn() && options.saveValue(value),
     onMutate: (value) => {
       options.writeCache(value);
       const firstQueuedMutation = queryClient
@@ -36,7 +42,7 @@ export function useOptimisticToggle(options: ToggleOptions): (value: boolean) =>
       return firstQueuedMutation?.state.context ?? { savedValue: !value };
     },
     onSettled: (_response, error, value, context) => {
-      if (!context) return;
+      if (!context || !isSignedIn()) return;
       if (!error) context.savedValue = value;
       if (queryClient.isMutating({ mutationKey }) > 1) return;
       if (error && context.savedValue !== value) {

@@ -10,7 +10,7 @@ import { SECOND_MS } from '@/utils/time';
 import { PAIRS_QUERY } from './usePairs';
 
 /** Trading is possible only while the status is `live`. */
-export type MarketStatus = 'live' | 'connecting' | 'offline' | 'disconnected' | 'closed';
+type MarketStatus = 'live' | 'connecting' | 'offline' | 'disconnected' | 'closed';
 
 function getLatestTickTime(pairs: Pair[]): number {
   return Math.max(0, ...pairs.map((pair) => Date.parse(pair.price_updated_at)));

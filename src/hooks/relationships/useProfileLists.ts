@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import {
   type FollowRelation,
@@ -12,6 +11,7 @@ import {
   searchProfiles,
 } from '@/api/relationships';
 import { type PagedQuery, usePagedQuery } from '@/hooks/app/usePagedQuery';
+import { useRefetchOnFocus } from '@/hooks/app/useRefetchOnFocus';
 
 /** The prefix of the keys of every list whose rows have a follow button. */
 export const PROFILE_LISTS_QUERY_KEY = ['profileLists'];
@@ -22,18 +22,12 @@ export function useFollowList(
   userId: string,
   relation: FollowRelation,
 ): PagedQuery<ProfileListItem> {
-  const queryClient = useQueryClient();
-
+  const queryKey = [...PROFILE_LISTS_QUERY_KEY, relation, userId];
   // A follow on a screen above this one only marks the list as stale.
-  useFocusEffect(
-    useCallback(() => {
-      const queryKey = [...PROFILE_LISTS_QUERY_KEY, relation, userId];
-      void queryClient.refetchQueries({ queryKey, stale: true }, { cancelRefetch: false });
-    }, [queryClient, relation, userId]),
-  );
+  useRefetchOnFocus(queryKey);
 
   return usePagedQuery({
-    queryKey: [...PROFILE_LISTS_QUERY_KEY, relation, userId],
+    queryKey,
     getPage: (cursor) => listFollows(userId, relation, cursor),
   });
 }

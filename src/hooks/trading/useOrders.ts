@@ -8,6 +8,13 @@ import { PAIRS_QUERY } from '@/hooks/market/usePairs';
 
 import { getPredictionQueryKey } from './usePrediction';
 
+const REFETCH_TIMEOUT_MS = 3000;
+
+/** A refetch stays pending for as long as the phone is offline, hence the timeout. */
+function waitForRefetch(refetch: Promise<unknown>): Promise<unknown> {
+  return Promise.race([refetch, new Promise((resolve) => setTimeout(resolve, REFETCH_TIMEOUT_MS))]);
+}
+
 /** A mutation that stays pending until the screen can show its effect, or why it was refused. */
 function useTradingMutation<Result, Variables>(
   mutationFn: (variables: Variables) => Promise<Result>,
@@ -16,14 +23,14 @@ function useTradingMutation<Result, Variables>(
   const refreshAccount = useRefreshAccount();
   return useMutation({
     mutationFn,
-    onSuccess: refreshAccount,
+    onSuccess: () => waitForRefetch(refreshAccount()),
     onError: async (error) => {
       // A request that timed out may still have reached the server, so it also needs a refetch.
       const refetches = Promise.all([
         refreshAccount(),
         queryClient.invalidateQueries({ queryKey: PAIRS_QUERY.queryKey }),
       ]);
-      if (!isTransientError(error)) await refetches;
+      if (!isTransientError(error)) await waitForRefetch(refetches);
     },
   });
 }

@@ -29,7 +29,7 @@ export function usePrediction(predictionId: string): UseQueryResult<Prediction> 
 /** The prices since the entry. The path of an open prediction grows with each tick. */
 export function usePricePath({ id, pair_code, status }: Prediction): UseQueryResult<PricePoint[]> {
   const query = useQuery({
-    queryKey: [...getPredictionQueryKey(id), 'pricePath'],
+    queryKey: [...getPredictionQueryKey(id), 'pricePath', status],
     queryFn: () => getPricePath(id),
     staleTime: 0,
   });

@@ -1,11 +1,9 @@
-import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { isTransientError } from '@/api/ApiError';
 import { listUnseenResults, markResultSeen, type Prediction } from '@/api/predictions';
+import { addSeenResult, useSeenResultsStore } from '@/stores/seenResults';
 
 export const UNSEEN_RESULTS_QUERY_KEY = ['unseenResults'];
-const MARK_SEEN_MUTATION_KEY = ['markResultSeen'];
-const MAX_RETRY_COUNT = 5;
 
 interface UnseenResults {
   /** Oldest first. */
@@ -16,28 +14,27 @@ interface UnseenResults {
 
 /** A result leaves the list as soon as it is marked, whether or not the server has answered. */
 export function useUnseenResults(): UnseenResults {
+  const seenIds = useSeenResultsStore((state) => state.predictionIds);
   const query = useQuery({
     queryKey: UNSEEN_RESULTS_QUERY_KEY,
-    queryFn: listUnseenResults,
+    queryFn: synchronizeUnseenResults,
     staleTime: 0,
   });
-  const markedIds = useMutationState({
-    filters: { mutationKey: MARK_SEEN_MUTATION_KEY },
-    select: (mutation) => mutation.state.variables,
-  });
   return {
-    results: query.data?.filter(({ id }) => !markedIds.includes(id)) ?? [],
+    results: query.data?.filter(({ id }) => !seenIds.includes(id)) ?? [],
     isFetchedAfterMount: query.isFetchedAfterMount && query.isSuccess,
   };
 }
 
+/** Lists the unseen results, and sends again each mark that did not reach the server. */
+async function synchronizeUnseenResults(): Promise<Prediction[]> {
+  const results = await listUnseenResults();
+  const seenIds = useSeenResultsStore.getState().predictionIds;
+  const unmarkedResults = results.filter(({ id }) => seenIds.includes(id));
+  await Promise.allSettled(unmarkedResults.map(({ id }) => markResultSeen(id)));
+  return results;
+}
+
 export function useMarkResultSeen(): (predictionId: string) => void {
-  const { mutate } = useMutation({
-    mutationKey: MARK_SEEN_MUTATION_KEY,
-    mutationFn: markResultSeen,
-    networkMode: 'online',
-    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
-    gcTime: Infinity,
-  });
-  return mutate;
+  return useMutation({ mutationFn: markResultSeen, onMutate: addSeenResult }).mutate;
 }

@@ -24,27 +24,24 @@ export function RelatedPairs({ pairCodes }: { pairCodes: string[] }) {
     <Column gap="md">
       <SectionHeader title={t('news.article.relatedPairs')} />
       <CardList>
-        {pairCodes.map((pairCode) => {
-          const { base, quote } = getCurrencyNames(pairCode, 'name');
-          return (
-            <Touchable
-              key={pairCode}
-              aria-label={pairCode}
-              onPress={() => navigation.navigate('PairDetail', { pairCode })}
-            >
-              <Row gap="md" style={styles.row}>
-                <PairFlags pairCode={pairCode} />
-                <Column grow>
-                  <Text weight="semibold">{pairCode}</Text>
-                  <Text variant="footnote" color="textSecondary">
-                    {`${base} / ${quote}`}
-                  </Text>
-                </Column>
-                <Icon name="chevron-forward" color="textTertiary" size={16} />
-              </Row>
-            </Touchable>
-          );
-        })}
+        {pairCodes.map((pairCode) => (
+          <Touchable
+            key={pairCode}
+            aria-label={pairCode}
+            onPress={() => navigation.navigate('PairDetail', { pairCode })}
+          >
+            <Row gap="md" style={styles.row}>
+              <PairFlags pairCode={pairCode} />
+              <Column grow>
+                <Text weight="semibold">{pairCode}</Text>
+                <Text variant="footnote" color="textSecondary">
+                  {t('trading.pairName', getCurrencyNames(pairCode, 'name'))}
+                </Text>
+              </Column>
+              <Icon name="chevron-forward" color="textTertiary" size={16} />
+            </Row>
+          </Touchable>
+        ))}
       </CardList>
     </Column>
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardList, MenuRow, SectionHeader, Text } from '@/components/common';
+import { Button, CardList, ChoiceRow, MenuRow, SectionHeader, Text } from '@/components/common';
 import { ConfirmationSheet, Screen, ScrollContent, StackHeader } from '@/components/layout';
-import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { useIsOnline } from '@/hooks/app/useDeviceState';
 import { useDeleteAccount } from '@/hooks/settings/useDeleteAccount';
 

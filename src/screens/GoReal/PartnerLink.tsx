@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text } from '@/components/common';
-import { ChoiceRow } from '@/components/settings/ChoiceRow';
+import { Button, ChoiceRow, Text } from '@/components/common';
 import { useConfig } from '@/hooks/app/useConfig';
 import { useIsOnline } from '@/hooks/app/useDeviceState';
 import { useOpenWebPage } from '@/hooks/app/useOpenWebPage';

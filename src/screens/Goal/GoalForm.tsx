@@ -1,6 +1,7 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Account } from '@/api/account';
 import { getErrorMessage } from '@/api/errorMessages';
@@ -25,6 +26,7 @@ export function GoalForm({ header, account }: { header: ReactNode; account: Acco
   const { t } = useTranslation();
   const { rules } = useConfig();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const today = useServerTime(getJstDate);
   const totalAssets = useTotalAssets(account);
   const saving = useSaveGoal();
@@ -52,6 +54,12 @@ export function GoalForm({ header, account }: { header: ReactNode; account: Acco
 
   const isEdited = amount !== parseYen(defaultValues.amount) || values.date !== defaultValues.date;
 
+  const progressCard =
+    goal && goal.status !== 'active' ? (
+      <EndedGoalCard goal={goal} status={goal.status} totalAssets={totalAssets} />
+    ) : (
+      <ProgressPreview amount={validAmount} totalAssets={totalAssets} />
+    );
   const footer = (
     <>
       {saving.error && <Notice color="negative" message={getErrorMessage(saving.error)} />}
@@ -68,11 +76,8 @@ export function GoalForm({ header, account }: { header: ReactNode; account: Acco
   return (
     <Screen header={header} footer={footer} offlineMessage={t('goal.offline')}>
       <ScrollContent keyboardDismissMode="on-drag">
-        {goal && goal.status !== 'active' ? (
-          <EndedGoalCard goal={goal} status={goal.status} totalAssets={totalAssets} />
-        ) : (
-          <ProgressPreview amount={validAmount} totalAssets={totalAssets} />
-        )}
+        {/* On a small phone, the card would push the amount behind the keyboard. */}
+        {!isKeyboardVisible && progressCard}
         <form.Field
           name="amount"
           validators={{ onSubmit: ({ value }) => validateAmount(value, rules) }}

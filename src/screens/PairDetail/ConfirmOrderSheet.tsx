@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Account } from '@/api/account';
@@ -37,19 +37,21 @@ export function ConfirmOrderSheet({ order, pair, account, onClose }: ConfirmOrde
   const [initialPrice] = useState(pair.price);
   const { points, nextPointAt } = useStamina(account);
   const opening = useOpenPrediction();
-  // A successful order spends stamina and margin while the sheet is still on the screen.
-  const isSent = opening.isPending || opening.isSuccess;
+  // An order whose response was lost appears in the refetched account.
+  const openedPrediction =
+    opening.data ?? account.open_predictions.find(({ id }) => id === order.id);
+  const settlesAt = openedPrediction?.settles_at;
+  const isSent = opening.isPending || settlesAt !== undefined;
   const disabledReason = useDisabledReason(pair, account, order.lots);
 
-  function confirmOrder(): void {
-    opening.mutate(order, {
-      onSuccess: ({ settles_at }) => {
-        playSuccessHaptic();
-        showToast(t('trading.confirm.opened', { time: formatTime(settles_at) }));
-        openTab({ screen: 'Trade' });
-      },
-    });
-  }
+  const finishOrder = useEffectEvent((time: string) => {
+    playSuccessHaptic();
+    showToast(t('trading.confirm.opened', { time }));
+    openTab({ screen: 'Trade' });
+  });
+  useEffect(() => {
+    if (settlesAt) finishOrder(formatTime(settlesAt));
+  }, [settlesAt]);
 
   function renderAction() {
     if (!isSent && disabledReason) return <Button label={disabledReason} disabled />;
@@ -59,7 +61,7 @@ export function ConfirmOrderSheet({ order, pair, account, onClose }: ConfirmOrde
         variant={DIRECTION_COLORS[order.direction]}
         label={t(`trading.confirm.action.${order.direction}`)}
         loading={isSent}
-        onPress={confirmOrder}
+        onPress={() => opening.mutate(order)}
       />
     );
   }

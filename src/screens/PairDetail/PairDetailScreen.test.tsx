@@ -123,6 +123,30 @@ describe('the confirm sheet', () => {
     expect(secondOrder).toEqual({ ...firstOrder });
   });
 
+  test('reports an order as opened when only its response was lost', async () => {
+    mockApi.onPost('/predictions').reply(({ data }) => {
+      const prediction = buildPrediction({ id: JSON.parse(data).id });
+      mockApi.onGet('/account').reply(200, buildAccount({ open_predictions: [prediction] }));
+      return [504];
+    });
+    await reviewUpOrder();
+
+    await pressControl('Confirm Up');
+
+    expect(screen.getByText('Prediction opened. It settles at 10:18.')).toBeOnTheScreen();
+  });
+
+  test('closes after an order even if the account cannot be refetched', async () => {
+    mockApi.onPost('/predictions').reply(200, buildPrediction());
+    await reviewUpOrder();
+    mockApi.onGet('/account').reply(() => new Promise(() => {}));
+
+    await pressControl('Confirm Up');
+    await advanceTime(3000);
+
+    expect(screen.getByText('Pairs')).toBeOnTheScreen();
+  });
+
   test('shows the new price after the server reports a change', async () => {
     mockApi.onPost('/predictions').reply(409, { code: 'price_changed', message: '' });
     await reviewUpOrder();

@@ -38,11 +38,13 @@ export function PairDetailScreen({ route, navigation }: ScreenProps<'PairDetail'
   const header = (
     <StackHeader title={pairCode} leading={pair && <PairFlags pairCode={pairCode} />}>
       {account && <StaminaChip account={account} />}
-      <IconButton
-        icon="chatbubbles-outline"
-        label={t('trading.pairPosts', { pair: pairCode })}
-        onPress={() => navigation.navigate('PairPosts', { pairCode })}
-      />
+      {pair && (
+        <IconButton
+          icon="chatbubbles-outline"
+          label={t('trading.pairPosts', { pair: pairCode })}
+          onPress={() => navigation.navigate('PairPosts', { pairCode })}
+        />
+      )}
     </StackHeader>
   );
 

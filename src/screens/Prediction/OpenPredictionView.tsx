@@ -49,7 +49,7 @@ export function OpenPredictionView({ prediction }: { prediction: Prediction }) {
           <MarketNotice />
         )}
         <Row justify="space-between" align="flex-start" wrap>
-          {result && (
+          {result && !isSettling && (
             <Column align="flex-start">
               <TermLabel term="unrealizedPnl" variant="caption">
                 {t('trading.details.unrealizedPnl')}
@@ -64,6 +64,11 @@ export function OpenPredictionView({ prediction }: { prediction: Prediction }) {
                 {t('trading.pips', { pips: formatSignedDecimal(result.pips, 1) })}
               </Text>
             </Column>
+          )}
+          {isSettling && (
+            <Text variant="title" color="warning">
+              {t('trading.settling')}
+            </Text>
           )}
           <TimeLeft settlesAt={prediction.settles_at} />
         </Row>
@@ -80,7 +85,7 @@ export function OpenPredictionView({ prediction }: { prediction: Prediction }) {
             label={t('result.entry', { time: formatTime(prediction.entry_at) })}
             value={prediction.entry_price}
           />
-          {result && (
+          {result && !isSettling && (
             <DetailRow label={t('trading.details.currentPrice')} value={result.pair.price} />
           )}
           {result && (

@@ -29,6 +29,16 @@ describe('an open prediction', () => {
     expect(getRequestBodies('post', `/${PATH}/close`)).toEqual([{ expected_price: '150.000' }]);
   });
 
+  test('turns into its result once it is closed', async () => {
+    mockApi.onPost(`/${PATH}/close`).reply(200, buildSettledPrediction({ closed_early: true }));
+    await renderPrediction(buildPrediction());
+
+    await pressControl('Close now');
+    await pressControl('Close at 150.000');
+
+    expect(screen.getByText('Profit taken')).toBeOnTheScreen();
+  });
+
   test('asks again when the price has changed', async () => {
     mockApi.onPost(`/${PATH}/close`).reply(409, { code: 'price_changed', message: '' });
     await renderPrediction(buildPrediction());

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/ApiError';
 import { Screen, StackHeader } from '@/components/layout';
-import type { ProfileSection } from '@/components/profile/ProfileList';
+import type { ProfileSection } from '@/components/profile/ProfileSections';
 import { ProfileView } from '@/components/profile/ProfileView';
 import { ProfileMenuButton } from '@/components/relationships/ProfileMenuButton';
 import { useCurrentUserId } from '@/hooks/account/useAccount';

@@ -128,8 +128,8 @@ const styles = StyleSheet.create({
     borderColor: getTint('textTertiary', 0.4),
   },
   caption: { alignSelf: 'stretch' },
-  // A long amount may use the gap between the columns.
-  amount: { marginHorizontal: -spacing.xs },
+  // A long amount may use the gap between the columns. A line height makes iOS shrink it too far.
+  amount: { marginHorizontal: -spacing.xs, lineHeight: undefined },
   step: {
     alignSelf: 'stretch',
     paddingTop: spacing.xs,

@@ -35,7 +35,7 @@ export function RankingSummary({ ranking }: { ranking: Ranking }) {
   return (
     <Row justify="space-between" wrap style={styles.summary}>
       <Text variant="footnote" color="textSecondary" tabular>
-        {t('rankings.playerCount', { count, formattedCount: formatNumber(count) })}
+        {t('rankings.userCount', { count, formattedCount: formatNumber(count) })}
       </Text>
       {refreshTime && (
         <Text variant="footnote" color="textSecondary" tabular>

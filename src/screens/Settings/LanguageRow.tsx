@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '@/components/common';
+import { CardList, ChoiceRow } from '@/components/common';
 import { Sheet } from '@/components/layout';
-import { ChoiceRow } from '@/components/settings/ChoiceRow';
 import { useLanguage } from '@/hooks/app/useLanguage';
 import type { Language } from '@/i18n';
 import { usePreferencesStore } from '@/stores/preferences';

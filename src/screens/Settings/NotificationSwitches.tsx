@@ -63,7 +63,7 @@ function NotificationSwitch({ kind, isEnabled }: { kind: NotificationKind; isEna
 
   return (
     <Switch
-      aria-label={t(`settings.notifications.${kind}`)}
+      accessibilityLabel={t(`settings.notifications.${kind}`)}
       value={isEnabled}
       onValueChange={setIsEnabled}
       disabled={!isOnline}

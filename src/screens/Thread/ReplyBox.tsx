@@ -10,6 +10,7 @@ import { colors, sizes, spacing } from '@/theme';
 
 /** The fraction of the length limit from which the counter is shown. */
 const COUNTER_THRESHOLD = 0.75;
+const MAX_LINE_COUNT = 4;
 
 export function ReplyBox({ parentId, onSent }: { parentId: string; onSent: () => void }) {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export function ReplyBox({ parentId, onSent }: { parentId: string; onSent: () =>
           aria-label={t('community.thread.placeholder')}
           placeholder={t(`community.thread.${isOnline ? 'placeholder' : 'offlinePlaceholder'}`)}
           value={form.body}
-          numberOfLines={form.body === '' ? 1 : undefined}
+          numberOfLines={form.body === '' ? 1 : MAX_LINE_COUNT}
           readOnly={!isOnline || form.isSending}
           onChangeText={form.setBody}
           style={styles.input}

@@ -5,6 +5,7 @@ import type { Account } from '@/api/account';
 import { Button, Card, Icon, Row, Text } from '@/components/common';
 import { ConfirmationSheet } from '@/components/layout';
 import { useConfig } from '@/hooks/app/useConfig';
+import { useIsOnline } from '@/hooks/app/useDeviceState';
 import { useServerTime } from '@/hooks/app/useServerTime';
 import { useResetBalance } from '@/hooks/trading/useOrders';
 import { showToast } from '@/stores/toast';
@@ -16,6 +17,7 @@ export function ResetCard({ account }: { account: Account }) {
   const { t } = useTranslation();
   const amount = formatYen(useConfig().rules.starting_cash_jpy);
   const [isConfirming, setIsConfirming] = useState(false);
+  const isOnline = useIsOnline();
   const reset = useResetBalance();
   const { reset_status, next_reset_at } = account;
   const nextResetTime = useServerTime((now) =>
@@ -48,8 +50,12 @@ export function ResetCard({ account }: { account: Account }) {
       {status === 'available' && (
         <Button
           size="small"
-          label={t('trading.reset.action', { amount })}
-          onPress={() => setIsConfirming(true)}
+          label={isOnline ? t('trading.reset.action', { amount }) : t('common.offlineTitle')}
+          disabled={!isOnline}
+          onPress={() => {
+            reset.reset();
+            setIsConfirming(true);
+          }}
         />
       )}
       {isConfirming && (

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TradeResult } from '@/components/result/TradeResult';
 import { useOpenTab } from '@/hooks/app/useOpenTab';
-import { useMarkResultSeen, useUnseenResults } from '@/hooks/trading/useUnseenResults';
+import { useUnseenResults } from '@/hooks/trading/useUnseenResults';
 import type { ScreenProps } from '@/navigation/routes';
 
 /** Pages through the results that were waiting when it opened. */
@@ -12,26 +13,20 @@ export function UnseenResultsScreen({ navigation }: ScreenProps<'UnseenResults'>
   const openTab = useOpenTab();
   const [results] = useState(useUnseenResults().results);
   const [index, setIndex] = useState(0);
-  const markResultSeen = useMarkResultSeen();
+  const hasNextResult = index < results.length - 1;
+  const showNextResult = () => setIndex(index + 1);
 
-  // Closing skips the remaining results, which stay in the trade list.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () =>
-        results.slice(index + 1).forEach(({ id }) => markResultSeen(id)),
-      ),
-    [index, markResultSeen, navigation, results],
-  );
+  // Every result is shown, so the back button and swipe also go to the next one.
+  usePreventRemove(hasNextResult, showNextResult);
 
   const prediction = results[index];
   if (!prediction) return null;
-  const primaryAction =
-    index < results.length - 1
-      ? { label: t('result.next'), onPress: () => setIndex(index + 1) }
-      : {
-          label: t('result.backToTrade'),
-          onPress: () => openTab({ screen: 'Trade' }),
-        };
+  const primaryAction = hasNextResult
+    ? { label: t('result.next'), onPress: showNextResult }
+    : {
+        label: t('result.backToTrade'),
+        onPress: () => openTab({ screen: 'Trade' }),
+      };
 
   return (
     <TradeResult
@@ -43,7 +38,7 @@ export function UnseenResultsScreen({ navigation }: ScreenProps<'UnseenResults'>
           : undefined
       }
       primaryAction={primaryAction}
-      onClose={() => navigation.goBack()}
+      onClose={hasNextResult ? undefined : () => navigation.goBack()}
     />
   );
 }

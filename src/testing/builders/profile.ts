@@ -27,7 +27,7 @@ export const ANALYSIS: Analysis = {
   },
 };
 
-export function buildProfile(overrides: Partial<Profile> = {}): Profile {
+function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     id: USER_ID,
     nickname: 'kumo',

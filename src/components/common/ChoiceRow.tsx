@@ -1,8 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, Text, Touchable } from '@/components/common';
 import { playSelectionHaptic } from '@/services/haptics';
 import { sizes, spacing } from '@/theme';
+
+import { Column } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const ICONS = {
   radio: { checked: 'radio-button-on', unchecked: 'radio-button-off' },

@@ -38,7 +38,7 @@ export interface SectionSelection {
 }
 
 /** One list holds every section, so that the summary and the scroll offset survive a switch. */
-export function ProfileList({
+export function ProfileSections({
   profile,
   selectedSection,
   onSelectSection,
@@ -50,7 +50,8 @@ export function ProfileList({
   const pinnedTabs = usePinnedTabs(listRef, selectedSection);
   useScrollToTop(listRef);
 
-  const section = selectedSection ?? 'trades';
+  // A deep link can carry any string as its section.
+  const section = SECTIONS.find((name) => name === selectedSection) ?? 'trades';
   const entriesQuery = useRecordEntries(profile.id);
   const postsQuery = useUserPosts(profile.id);
   const entries = section === 'trades' ? entriesQuery.data : undefined;
