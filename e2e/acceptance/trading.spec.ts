@@ -21,6 +21,16 @@ test('opening a prediction spends one stamina point and lists its entry price', 
   await expect(app.getText('1 lot from 150.000')).toHaveCount(1);
 });
 
+test('a tap outside the confirm sheet closes it', async ({ app, page, server }) => {
+  await app.open({ user: await server.createUser() });
+  await reviewUpOrder(app);
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.mouse.click(200, 150);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('an open prediction follows the price', async ({ app, server }) => {
   const user = await server.createUser();
   await server.setPrices({ 'USD/JPY': '150.000' });

@@ -5,6 +5,9 @@ import { calculatePips } from './tradeMath';
 
 export type Currency = 'JPY' | 'USD' | 'EUR' | 'GBP' | 'AUD';
 
+/** The pair that a new user is led to. */
+export const FIRST_PAIR_CODE = 'USD/JPY';
+
 export function splitPairCode(pairCode: string): { base: Currency; quote: Currency } {
   const [base, quote] = pairCode.split('/') as [Currency, Currency];
   return { base, quote };

@@ -5,10 +5,12 @@ import { Circle, Line, Rect } from 'react-native-svg';
 import { colors } from '@/theme';
 
 import { ChartLabel } from './ChartLabel';
+import type { Position } from './geometry';
 import type { PlottedPoint, TickChartLayout } from './tickChartLayout';
 
 const LABEL_WIDTH = 118;
 const LABEL_HEIGHT = 18;
+const LABEL_OFFSET = 15;
 
 /** Marks each entry. Only the newest has a label, so that labels never overlap. */
 export function EntryMarkers({ layout, hasLabel }: { layout: TickChartLayout; hasLabel: boolean }) {
@@ -36,14 +38,13 @@ export function EntryMarkers({ layout, hasLabel }: { layout: TickChartLayout; ha
 
 function EntryLabel({ entry, layout }: { entry: PlottedPoint; layout: TickChartLayout }) {
   const { t } = useTranslation();
-  // The label is at the end of the line that is farther from the marker.
-  const left = entry.x > layout.plotRight / 2 ? 0 : layout.plotRight - LABEL_WIDTH;
+  const { x: left, y } = choosePosition(entry, layout);
 
   return (
     <>
       <Rect
         x={left}
-        y={entry.y - LABEL_HEIGHT / 2}
+        y={y - LABEL_HEIGHT / 2}
         width={LABEL_WIDTH}
         height={LABEL_HEIGHT}
         rx={6}
@@ -52,11 +53,27 @@ function EntryLabel({ entry, layout }: { entry: PlottedPoint; layout: TickChartL
       <ChartLabel
         text={t('trading.chart.entry', { price: entry.price })}
         x={left + LABEL_WIDTH / 2}
-        y={entry.y}
+        y={y}
         anchor="middle"
         color="reward"
         weight="semibold"
       />
     </>
   );
+}
+
+/** Returns the label's left edge and middle, beside the entry's line where it hides fewest points. */
+function choosePosition(entry: PlottedPoint, layout: TickChartLayout): Position {
+  const countHiddenPoints = ({ x, y }: Position) =>
+    layout.points.filter(
+      (point) => point.x >= x && point.x <= x + LABEL_WIDTH && Math.abs(point.y - y) < LABEL_HEIGHT,
+    ).length;
+  const [position = entry] = [entry.y + LABEL_OFFSET, entry.y - LABEL_OFFSET]
+    .filter((y) => y > LABEL_HEIGHT / 2 && y < layout.plotBottom - LABEL_HEIGHT / 2)
+    .flatMap((y) => [
+      { x: layout.plotRight - LABEL_WIDTH, y },
+      { x: 0, y },
+    ])
+    .sort((first, second) => countHiddenPoints(first) - countHiddenPoints(second));
+  return position;
 }

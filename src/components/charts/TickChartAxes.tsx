@@ -10,6 +10,7 @@ import { createScale, listGridValues } from './geometry';
 import { PRICE_AXIS_WIDTH, type TickChartLayout } from './tickChartLayout';
 
 const PRICE_TAG_HEIGHT = 20;
+const MIN_GRID_SPACING = 28;
 const TIME_LABEL_ANCHORS = ['start', 'middle', 'middle', 'end'] as const;
 
 export function TickChartAxes({ layout, color }: { layout: TickChartLayout; color: ColorName }) {
@@ -17,12 +18,17 @@ export function TickChartAxes({ layout, color }: { layout: TickChartLayout; colo
   const lastPoint = layout.points.at(-1);
   if (!lastPoint) return null;
   const decimalCount = countDecimals(lastPoint.price);
+  const [minPrice, maxPrice] = layout.priceExtent;
+  const minGridStep = Math.max(
+    10 ** -decimalCount,
+    ((maxPrice - minPrice) * MIN_GRID_SPACING) / layout.plotBottom,
+  );
   const labelX = width - PRICE_AXIS_WIDTH / 2;
   const getLabelTime = createScale([0, TIME_LABEL_ANCHORS.length - 1], layout.timeWindow);
 
   return (
     <>
-      {listGridValues(layout.priceExtent, 10 ** -decimalCount).map((price) => {
+      {listGridValues(layout.priceExtent, minGridStep).map((price) => {
         const y = scalePrice(price);
         return (
           <Fragment key={price}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { hasErrorCode } from '@/api/ApiError';
 import type { Article } from '@/api/news';
-import { Column, Skeleton, StateMessage, Text } from '@/components/common';
+import { Chip, Column, Row, Skeleton, StateMessage, Text } from '@/components/common';
 import { QueryContent, Screen, ScrollContent, StackHeader } from '@/components/layout';
 import { ArticleByline } from '@/components/news/ArticleByline';
 import { ArticlePicture } from '@/components/news/ArticlePicture';
@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { colors, spacing } from '@/theme';
 
 import { ArticleBody } from './ArticleBody';
+import { estimateReadingMinutes } from './estimateReadingMinutes';
 import { RelatedPairs } from './RelatedPairs';
 
 const SKELETON = (
@@ -55,10 +56,18 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
 }
 
 function ArticleContent({ article }: { article: Article }) {
+  const { t } = useTranslation();
+
   return (
     <Column gap="xl" style={styles.article}>
       <Column gap="md" style={styles.header}>
-        <ArticlePicture article={article} size={44} />
+        <Row justify="space-between">
+          <ArticlePicture article={article} size={44} />
+          <Chip
+            icon="time-outline"
+            label={t('news.article.readingTime', { minutes: estimateReadingMinutes(article.body) })}
+          />
+        </Row>
         <Text role="heading" variant="title" style={styles.title}>
           {article.title}
         </Text>

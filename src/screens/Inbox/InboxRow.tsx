@@ -15,6 +15,12 @@ import { useServerTime } from '@/hooks/app/useServerTime';
 import { type ColorName, colors, getProfitColor, getTint, radii, spacing } from '@/theme';
 import { formatTime, formatTimeAgo } from '@/utils/timeFormat';
 
+const KIND_BADGES = {
+  reply: { icon: 'chatbubble', color: 'primary' },
+  like: { icon: 'heart', color: 'negative' },
+  follow: { icon: 'person-add', color: 'positive' },
+} as const;
+
 interface InboxRowProps {
   entry: InboxEntry;
   isNew: boolean;
@@ -76,7 +82,17 @@ function EntryHeadline({ entry }: { entry: InboxEntry }) {
 }
 
 function EntryIcon({ entry }: { entry: InboxEntry }) {
-  if ('actor' in entry) return <Avatar userId={entry.actor.id} nickname={entry.actor.nickname} />;
+  if ('actor' in entry) {
+    const { icon, color } = KIND_BADGES[entry.kind];
+    return (
+      <View>
+        <Avatar userId={entry.actor.id} nickname={entry.actor.nickname} />
+        <View style={[styles.badge, { backgroundColor: colors[color] }]}>
+          <Icon name={icon} color="textOnPrimary" size={10} />
+        </View>
+      </View>
+    );
+  }
   if (entry.kind === 'important_event') return <TintedIcon name="calendar" color="warning" />;
   if (!entry.pnl_jpy) return <TintedIcon name="remove" color="textSecondary" />;
   return (
@@ -104,6 +120,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
+  },
+  badge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: 3,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
   },
   unreadDot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.primary },
 });

@@ -8,11 +8,13 @@ import { Card, CardList, Chip, Icon, PairFlags, ProfitText, Row, Text } from '@/
 import { DetailRow } from '@/components/trading/DetailRow';
 import { DirectionChip } from '@/components/trading/DirectionChip';
 import { PriceText } from '@/components/trading/PriceText';
+import { useIsCompact } from '@/hooks/app/useIsCompact';
 import { usePairs } from '@/hooks/market/usePairs';
 import { spacing } from '@/theme';
 
 export function DirectionIllustration() {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
 
   return (
     <Card gap="md">
@@ -23,7 +25,7 @@ export function DirectionIllustration() {
         </Text>
         <DirectionChip direction="up" />
       </Row>
-      <MeasuredView style={styles.chart}>
+      <MeasuredView style={{ height: isCompact ? 80 : 170 }}>
         {(size) => <Sparkline values={ILLUSTRATION_VALUES} {...size} color="positive" filled />}
       </MeasuredView>
       <Row justify="space-between">
@@ -98,7 +100,6 @@ export function ProgressIllustration() {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: 170 },
   row: { paddingVertical: spacing.lg },
   compactRow: { paddingVertical: spacing.sm },
 });

@@ -7,10 +7,10 @@ import { Button, Row, Text } from '@/components/common';
 import { Screen, ScrollContent, TabHeader } from '@/components/layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { colors, getTint, radii, spacing } from '@/theme';
+import { FIRST_PAIR_CODE } from '@/utils/pairs';
 
 import { DirectionIllustration, ProfitIllustration, ProgressIllustration } from './Illustrations';
 
-const FIRST_PAIR_CODE = 'USD/JPY';
 const PAGES = [
   { name: 'direction', Illustration: DirectionIllustration },
   { name: 'profit', Illustration: ProfitIllustration },

@@ -6,6 +6,7 @@ import { CardList, Chip, Column, Icon, PairFlags, Row, Text } from '@/components
 import { DetailRow } from '@/components/trading/DetailRow';
 import { DIRECTION_COLORS } from '@/components/trading/DirectionChip';
 import { useConfig } from '@/hooks/app/useConfig';
+import { useIsCompact } from '@/hooks/app/useIsCompact';
 import { useServerTime } from '@/hooks/app/useServerTime';
 import { formatYen } from '@/utils/numberFormat';
 import { getCurrencyNames } from '@/utils/pairs';
@@ -16,13 +17,14 @@ import { calculateMargin, calculatePipValue } from '@/utils/tradeMath';
 export function OrderSummary({ order: { direction, lots }, pair }: { order: Order; pair: Pair }) {
   const { t } = useTranslation();
   const { rules } = useConfig();
+  const isCompact = useIsCompact();
   const durationMs = rules.prediction_duration_seconds * SECOND_MS;
   const settlesAt = useServerTime((now) => Math.ceil((now + durationMs) / MINUTE_MS) * MINUTE_MS);
 
   return (
     <>
       <Row>
-        <PairFlags pairCode={pair.code} size={32} />
+        {!isCompact && <PairFlags pairCode={pair.code} size={32} />}
         <Column grow>
           <Text role="heading" variant="heading">
             {t(`trading.confirm.title.${direction}`, { pair: pair.code })}

@@ -45,6 +45,14 @@ test('countdowns follow server time on a phone whose clock is an hour ahead', as
   expect(screen.getByText('+1 in 08:12')).toBeOnTheScreen();
 });
 
+test('a new user is led to the first prediction', async () => {
+  await renderApp();
+
+  await pressControl(/Make your first prediction/);
+
+  expect(screen.getByText('Where will it be in one hour?')).toBeOnTheScreen();
+});
+
 test('offline prices show their time', async () => {
   await renderApp();
 

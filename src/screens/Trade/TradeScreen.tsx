@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import type { Account } from '@/api/account';
 import { CardList, IconButton, SectionHeader, Skeleton, Wordmark } from '@/components/common';
 import { InboxButton } from '@/components/inbox/InboxButton';
 import { QueryContent, Screen, ScrollContent, TabHeader } from '@/components/layout';
@@ -11,6 +12,7 @@ import { PAIRS_QUERY } from '@/hooks/market/usePairs';
 import type { TabScreenProps } from '@/navigation/routes';
 
 import { AssetsCard } from './AssetsCard';
+import { FirstTradeCard } from './FirstTradeCard';
 import { NotificationPrompt } from './NotificationPrompt';
 import { OpenPredictionRow } from './OpenPredictionRow';
 import { PairList, PairListSkeleton } from './PairList';
@@ -56,6 +58,7 @@ export function TradeScreen({ navigation }: TabScreenProps<'Trade'>) {
               <MarketNotice />
               <AssetsCard account={account} />
               <ResetCard account={account} />
+              {hasNeverTraded(account) && <FirstTradeCard />}
               {account.open_predictions.length > 0 && (
                 <>
                   <SectionHeader
@@ -78,4 +81,8 @@ export function TradeScreen({ navigation }: TabScreenProps<'Trade'>) {
       </ScrollContent>
     </Screen>
   );
+}
+
+function hasNeverTraded({ level, xp, open_predictions }: Account): boolean {
+  return level === 1 && xp === 0 && open_predictions.length === 0;
 }
