@@ -1,10 +1,10 @@
 """Selects or writes many rows with one statement and one JSON parameter."""
 
+import json
 from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import (
     JSON,
     ColumnElement,
@@ -25,8 +25,6 @@ from pipkin.core.database import Base
 
 Rows = Sequence[Mapping[str, object]]
 """At least one row. All rows have the same column names."""
-
-JSON_SERIALIZER = TypeAdapter(object)
 
 
 def build_bulk_insert(model: type[Base], rows: Rows) -> Insert:
@@ -61,4 +59,4 @@ def _build_row_source(model: type[Base], rows: Rows) -> TableValuedAlias:
 
 
 def _build_json_parameter(value: object) -> ColumnElement[Any]:
-    return cast(literal(JSON_SERIALIZER.dump_json(value).decode(), Text), JSON)
+    return cast(literal(json.dumps(value, default=str), Text), JSON)

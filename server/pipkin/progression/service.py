@@ -1,10 +1,12 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pipkin.core.bulk import build_bulk_insert
+from pipkin.core.bulk import build_bulk_insert, build_membership_condition
 from pipkin.progression.models import UserTitle
 from pipkin.progression.titles import Metrics, list_qualified_title_codes
 
@@ -15,24 +17,31 @@ async def grant_titles(
     """Grant each title once, and return the newly granted codes for each of `user_metrics`.
 
     When a user appears more than once, a title belongs to the first entry that qualifies.
+    The caller holds the users' profile locks.
     """
-    first_qualifying_indexes: dict[tuple[UUID, str], int] = {}
-    for index, (user_id, metrics) in enumerate(user_metrics):
-        for title_code in list_qualified_title_codes(metrics):
-            first_qualifying_indexes.setdefault((user_id, title_code), index)
-
-    granted_codes: list[list[str]] = [[] for _ in user_metrics]
-    if not first_qualifying_indexes:
-        return granted_codes
-    rows = [
-        {"user_id": user_id, "title_code": title_code, "earned_at": now}
-        for user_id, title_code in first_qualifying_indexes
-    ]
-    inserted_rows = await session.execute(
-        build_bulk_insert(UserTitle, rows)
-        .on_conflict_do_nothing()
-        .returning(UserTitle.user_id, UserTitle.title_code)
-    )
-    for user_id, title_code in inserted_rows:
-        granted_codes[first_qualifying_indexes[user_id, title_code]].append(title_code)
+    earned_codes = await _get_earned_codes(session, {user_id for user_id, _ in user_metrics})
+    granted_codes = []
+    rows = []
+    for user_id, metrics in user_metrics:
+        new_codes = [
+            code
+            for code in list_qualified_title_codes(metrics)
+            if code not in earned_codes[user_id]
+        ]
+        earned_codes[user_id] += new_codes
+        granted_codes.append(new_codes)
+        rows += [{"user_id": user_id, "title_code": code, "earned_at": now} for code in new_codes]
+    if rows:
+        await session.execute(build_bulk_insert(UserTitle, rows))
     return granted_codes
+
+
+async def _get_earned_codes(
+    session: AsyncSession, user_ids: set[UUID]
+) -> defaultdict[UUID, list[str]]:
+    rows = await session.execute(
+        select(UserTitle.user_id, func.array_agg(UserTitle.title_code))
+        .where(build_membership_condition(UserTitle.user_id, user_ids))
+        .group_by(UserTitle.user_id)
+    )
+    return defaultdict(list, {user_id: list(title_codes) for user_id, title_codes in rows})

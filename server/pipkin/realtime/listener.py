@@ -58,6 +58,9 @@ async def _listen_until_failure(database_url: str, hub: EventHub) -> None:
                 await connection.execute("SELECT 1", timeout=DATABASE_TIMEOUT_SECONDS)
             else:
                 await _dispatch_envelope(connection, hub, envelope)
+            # A timer for each event of a batch would cost more than dispatching it.
+            while not envelopes.empty():
+                await _dispatch_envelope(connection, hub, envelopes.get_nowait())
     finally:
         hub.stop_listening()
         connection.terminate()
