@@ -31,13 +31,13 @@ async def post(user):
 @pytest.fixture
 def extend_lists(user, post, create_user, market, session_factory, execute_sql, clock):
     async def add_item_to_each_list():
-        followee, stranger = await create_user(), await create_user()
+        followee, unfollowed_user = await create_user(), await create_user()
         await follow_user(user, followee)
         await follow_user(followee, user)
         await block_user(user, await create_user())
         await create_post(followee)
         await create_reply(followee, post)
-        for trading_user in (user, stranger):
+        for trading_user in (user, unfollowed_user):
             await insert_settled_predictions(session_factory, trading_user, pnl_amounts=[100])
         await execute_sql(
             "INSERT INTO articles (title_en, summary_en, body_en, source, published_at)"

@@ -5,11 +5,8 @@ import { useConfig } from '@/hooks/app/useConfig';
 import { useCurrentMinute } from '@/hooks/app/useServerTime';
 import { useEconomicEvents } from '@/hooks/news/useEconomicEvents';
 import { splitPairCode } from '@/utils/pairs';
-import { MINUTE_MS, SECOND_MS } from '@/utils/time';
+import { SECOND_MS } from '@/utils/time';
 import { formatTime } from '@/utils/timeFormat';
-
-/** How long an event enlarges its currency's price steps. */
-const EVENT_EFFECT_DURATION_MS = 15 * MINUTE_MS;
 
 /** Names the most important event that would affect a prediction opened now on `pairCode`. */
 export function EventWarning({ pairCode }: { pairCode: string }) {
@@ -18,7 +15,7 @@ export function EventWarning({ pairCode }: { pairCode: string }) {
   const events = useEconomicEvents().data ?? [];
   const now = useCurrentMinute();
   const { base, quote } = splitPairCode(pairCode);
-  const rangeStart = now - EVENT_EFFECT_DURATION_MS;
+  const rangeStart = now - rules.event_effect_seconds * SECOND_MS;
   const rangeEnd = now + rules.prediction_duration_seconds * SECOND_MS;
 
   const [event] = events

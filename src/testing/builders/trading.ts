@@ -24,6 +24,9 @@ export const CONFIG: Config = {
     leverage: 25,
     prediction_duration_seconds: 3600,
     max_post_length: 280,
+    event_effect_seconds: 900,
+    event_notification_importance: 3,
+    event_notification_lead_seconds: 900,
   },
   titles: [
     {

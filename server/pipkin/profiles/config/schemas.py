@@ -4,6 +4,7 @@ from pipkin.accounts import rules as account_rules
 from pipkin.community import rules as community_rules
 from pipkin.core.schemas import Schema
 from pipkin.market import rules as market_rules
+from pipkin.news import rules as news_rules
 from pipkin.progression import rules as progression_rules
 from pipkin.progression.titles import Title
 from pipkin.trading import rules as trading_rules
@@ -20,6 +21,9 @@ class GameRules(Schema):
     max_stamina: int = account_rules.MAX_STAMINA
     stamina_interval_seconds: int = account_rules.STAMINA_INTERVAL.seconds
     max_price_age_seconds: int = market_rules.MAX_PRICE_AGE.seconds
+    event_effect_seconds: int = news_rules.EVENT_EFFECT_DURATION.seconds
+    event_notification_importance: int = news_rules.MAX_IMPORTANCE
+    event_notification_lead_seconds: int = news_rules.NOTIFICATION_LEAD_TIME.seconds
     xp_per_trade: int = progression_rules.XP_PER_TRADE
     xp_win_bonus: int = progression_rules.XP_WIN_BONUS
     xp_per_level: int = progression_rules.XP_PER_LEVEL
