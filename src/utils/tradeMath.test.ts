@@ -1,8 +1,8 @@
 import type { Direction } from '@/api/predictions';
 import { CONFIG } from '@/testing/builders/trading';
 
-import tradeCases from '../../server/tests/data/trade_cases.json';
 import { calculateMargin, calculatePips, calculatePipValue, calculatePnl } from './tradeMath';
+import tradeCases from '../../server/tests/data/trade_cases.json';
 
 describe.each(tradeCases.pnl)('$pair_code $direction, $entry_price to $exit_price', (row) => {
   const entry = { ...row, direction: row.direction as Direction };
