@@ -8,8 +8,6 @@ import { buildAccount } from '@/testing/builders/trading';
 import { getRequestBodies, mockApi } from '@/testing/mockApi';
 import { flushUpdates, pressControl, renderApp, setOnline, typeText } from '@/testing/renderApp';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 const AMOUNT_LABEL = 'Target total assets';
 
 function buildAccountWithGoal(goal: Goal | null) {
