@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { NativeDatePicker } from '@/components/profile/NativeDatePicker';
@@ -106,6 +107,11 @@ export function setOnline(isOnline: boolean): Promise<void> {
 
 export function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   return flushUpdates(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+/** React Navigation gives a bottom tab a different role on each platform. */
+export function openTab(name: string): Promise<void> {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export function typeText(label: string, text: string): Promise<void> {

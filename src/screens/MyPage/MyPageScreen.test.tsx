@@ -10,7 +10,7 @@ import {
   USER_ID,
 } from '@/testing/builders/trading';
 import { buildPage, mockApi } from '@/testing/mockApi';
-import { advanceTime, pressControl, renderApp, restartApp } from '@/testing/renderApp';
+import { advanceTime, openTab, pressControl, renderApp, restartApp } from '@/testing/renderApp';
 
 const PROFILE_URL = `/profiles/${USER_ID}`;
 const TRADES_URL = `${PROFILE_URL}/trades`;
@@ -58,11 +58,11 @@ describe('the summary', () => {
 
   test('refetches when the tab is reopened with stale data', async () => {
     await renderApp({ path: 'me' });
-    await pressControl('Trade');
+    await openTab('Trade');
     mockProfile({ follower_count: 3 });
     await advanceTime(31_000);
 
-    await pressControl('My Page');
+    await openTab('My Page');
 
     expect(screen.getByText('3 followers')).toBeOnTheScreen();
   });
@@ -134,7 +134,7 @@ describe('the trade record', () => {
     mockSecondPage(503);
     await renderApp();
 
-    await pressControl('My Page');
+    await openTab('My Page');
     await advanceTime(2000);
     await advanceTime(2000);
 

@@ -7,8 +7,13 @@ import { flushUpdates, pressControl, renderApp, setOnline } from '@/testing/rend
 
 const PATH = 'settings';
 
+/** Testing Library's role queries do not recognize Android's native switch. */
+function getSwitch(name: string) {
+  return screen.UNSAFE_getByProps({ accessibilityLabel: name });
+}
+
 function setSwitch(name: string, value: boolean) {
-  return flushUpdates(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
+  return flushUpdates(() => fireEvent(getSwitch(name), 'valueChange', value));
 }
 
 describe('a notification switch', () => {
@@ -27,7 +32,7 @@ describe('a notification switch', () => {
 
     await setSwitch('Likes', false);
 
-    expect(screen.getByRole('switch', { name: 'Likes' })).toBeChecked();
+    expect(getSwitch('Likes').props.value).toBe(true);
     expect(screen.getByText(/^Can’t connect/)).toBeOnTheScreen();
   });
 
@@ -47,7 +52,7 @@ describe('a notification switch', () => {
 
     await setOnline(false);
 
-    expect(screen.getByRole('switch', { name: 'Likes' })).toHaveProp('disabled', true);
+    expect(getSwitch('Likes').props.disabled).toBe(true);
   });
 });
 

@@ -13,6 +13,7 @@ import {
   acceptSocket,
   advanceTime,
   flushUpdates,
+  openTab,
   pressControl,
   renderApp,
   restartApp,
@@ -111,11 +112,11 @@ test('a failed load can be retried', async () => {
 
 test('a stale feed is refetched when its tab is focused again', async () => {
   await renderTimeline(buildPostRange(2, 1));
-  await pressControl('Trade');
+  await openTab('Trade');
   mockApi.onGet('/posts').reply(200, buildPage([buildPost()]));
   await advanceTime(31_000);
 
-  await pressControl('Timeline');
+  await openTab('Timeline');
 
   expect(getPostBodies()).toEqual(['Post 1']);
 });
@@ -146,7 +147,7 @@ describe('after a change of account', () => {
     mockApi.onGet('/posts').reply(createDelayedReply(200, buildPage([])));
 
     await switchAccount();
-    await pressControl('Timeline');
+    await openTab('Timeline');
 
     expect(getPostBodies()).toEqual([]);
   });
@@ -157,7 +158,7 @@ describe('after a change of account', () => {
     mockApi.onGet('/posts').reply(200, buildPage([]));
 
     await switchAccount();
-    await pressControl('Timeline');
+    await openTab('Timeline');
     await advanceTime(1000);
 
     expect(screen.getByText('Start the conversation')).toBeOnTheScreen();
