@@ -72,17 +72,21 @@ function SheetPanel({ title, isDismissible = true, onClose, children }: SheetPro
     });
 
   return (
-    <View style={[styles.container, { paddingTop: insets.top + spacing.lg }]}>
-      <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
+    <View style={[styles.fill, { paddingTop: insets.top + spacing.lg }]}>
+      <Animated.View
+        entering={FadeIn}
+        exiting={FadeOut}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      {/* This frame is constant, because an entering animation ends on its initial layout. */}
+      <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.fill}>
         <Pressable
           role="button"
           aria-label={t('common.close')}
           disabled={!isDismissible}
           onPress={onClose}
-          style={styles.backdrop}
+          style={styles.fill}
         />
-      </Animated.View>
-      <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.slider}>
         <GestureDetector gesture={dragGesture}>
           <Animated.View
             role="dialog"
@@ -114,10 +118,8 @@ function SheetPanel({ title, isDismissible = true, onClose, children }: SheetPro
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end' },
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  // Its frame is constant: an entering animation ends on the layout that it started with.
-  slider: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
   panel: {
     flexShrink: 1,
     backgroundColor: colors.surface,
